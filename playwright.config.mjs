@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/backend/prerequisites.js';
+import { WEB_ORIGIN } from './dev/environment.js';
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  outputDir: 'build/test-results',
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  fullyParallel: true,
+  workers: Number(process.env.E2E_WORKER_COUNT ?? 2),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: WEB_ORIGIN,
+    actionTimeout: 30000,
+    launchOptions: { executablePath: findChromium() },
+  },
+});
