@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { buildUpdate } from '../../domain/changes.js';
+import { displayNameSchema, organizationNameSchema } from '../../domain/members/schemas.js';
+import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
+import { writeChanges } from '../mutations/writeChanges.js';
+import { readIdentity, updateAccount } from '../signIn/sessions.js';
+import { insertOrganization } from './membership.js';
+
+export const setDisplayName = {
+  access: 'session',
+  schema: z.strictObject({ displayName: displayNameSchema }),
+  async run({ payload, caller: { uid, orgId } }) {
+    await runOrganizationTransaction(orgId, async (source, transaction) => {
+      if (orgId) {
+        await writeChanges(source, [buildUpdate('members', { id: uid }, payload)]);
+      }
+      updateAccount(transaction, uid, payload);
+    });
+    return readIdentity(uid);
+  },
+};
+
+export const createOrganization = {
+  access: 'session',
+  schema: z.strictObject({ name: organizationNameSchema }),
+  async run({ payload, caller }) {
+    await insertOrganization(caller.uid, payload.name);
+    return readIdentity(caller.uid);
+  },
+};
