@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** `action` is the props of a Button, or falsy if the user may not take the next step. */
+export const EmptyState = ({ icon, title, message, action }) => (
+  <View className="grow items-center justify-center gap-2 px-6 py-10">
+    <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-info">
+      <Icon name={icon} size={38} color="on-info" />
+    </View>
+    <Text variant="title" role="heading" className="text-center">
+      {title}
+    </Text>
+    <Text color="muted" className="max-w-[300px] text-center">
+      {message}
+    </Text>
+    {action && <Button className="mt-3" {...action} />}
+  </View>
+);

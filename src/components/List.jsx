@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { ScrollContent, useContentPadding } from './ScrollContent';
+
+// FlashList would otherwise keep the first visible row still and hide a row inserted above it.
+const SHOW_INSERTED_ROWS = { disabled: true };
+
+const Gap = () => <View className="h-3" />;
+
+function getItemId(item) {
+  return item.id;
+}
+
+/** A virtualized list of items with an `id`. `placeholder` shows under `header` if there is none. */
+export const List = ({ items, header, footer, placeholder, hasGaps = true, ...props }) => {
+  const padding = useContentPadding();
+  if (items.length === 0) {
+    return (
+      <ScrollContent gap={0}>
+        {header}
+        {placeholder}
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemId}
+      ListHeaderComponent={header || null}
+      ListFooterComponent={footer || null}
+      ItemSeparatorComponent={hasGaps ? Gap : undefined}
+      contentContainerStyle={padding}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SHOW_INSERTED_ROWS}
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+
+export const ProgressBar = ({ percent, label }) => (
+  <View
+    role="progressbar"
+    aria-label={label}
+    aria-valuemin={0}
+    aria-valuemax={100}
+    aria-valuenow={percent}
+    className="h-1.5 overflow-hidden rounded-full bg-border"
+  >
+    <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />
+  </View>
+);

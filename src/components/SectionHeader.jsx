@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** `action` is `{ label, accessibilityLabel?, onPress }`. */
+export const SectionHeader = ({ title, action }) => (
+  <View className="min-h-11 flex-row items-center justify-between gap-3">
+    <Text variant="heading" role="heading" className="shrink">
+      {title}
+    </Text>
+    {action && <Button variant="link" {...action} />}
+  </View>
+);

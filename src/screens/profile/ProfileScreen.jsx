@@ -1,0 +1,3 @@
+import { TabScreen } from '../../components/Screen';
+
+export const ProfileScreen = () => <TabScreen title="Profile" />;

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatDate, joinParts } from '@postreel/functions/domain/format';
+import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ProjectCover } from '../../components/ProjectCover';
+import { SyncMark } from '../../components/SyncMark';
+import { Text } from '../../components/Text';
+import { selectToday } from '../../store/clock/clockSlice';
+import { selectProjectPercent } from '../../store/projects/selectors';
+import { PROJECT_STATUS_TONES } from '../../theme/tones';
+
+export const ProjectCard = ({ project }) => {
+  const navigation = useNavigation();
+  const today = useSelector(selectToday);
+  const percent = useSelector(state => selectProjectPercent(state, project.id));
+  return (
+    <Card
+      className="flex-row gap-3 p-3"
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    >
+      <ProjectCover project={project} size="large" />
+      <View className="flex-1 justify-between gap-1">
+        <View>
+          <View className="flex-row items-center gap-2">
+            <Text variant="heading" numberOfLines={1} className="flex-1">
+              {project.name}
+            </Text>
+            <SyncMark documentId={project.id} />
+            <Pill
+              label={PROJECT_STATUS_LABELS[project.status]}
+              tone={PROJECT_STATUS_TONES[project.status]}
+            />
+          </View>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {joinParts(project.kind, project.client)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2.5">
+          <View className="flex-1">
+            <ProgressBar percent={percent} label="Progress" />
+          </View>
+          <Text variant="label">{`${percent}%`}</Text>
+        </View>
+        <View className="flex-row items-center gap-0.5">
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            className="flex-1"
+          >{`Delivers ${formatDate(project.deliveryDate, today)}`}</Text>
+          {project.memberIds.slice(0, 3).map(uid => (
+            <Avatar key={uid} uid={uid} size={24} />
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+};

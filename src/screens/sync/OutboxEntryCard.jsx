@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatDate, joinParts } from '@postreel/functions/domain/format';
+import { getMutation } from '@postreel/functions/domain/runMutation';
+import { dateSchema } from '@postreel/functions/domain/schemas';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { useConfirm } from '../../components/sheets/SheetProvider';
+import { Text } from '../../components/Text';
+import { showError } from '../../components/toasts';
+import { selectToday } from '../../store/clock/clockSlice';
+import { selectProject } from '../../store/projects/selectors';
+import { discardEntry, retryEntry } from '../../store/sync/thunks';
+import { formatInstant } from '../../utils/formatInstant';
+
+const DISCARD_QUESTION = {
+  title: 'Discard this change?',
+  message: 'What you entered will be removed from this phone.',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
+const EnteredValue = ({ label, value }) => (
+  <View className="flex-row gap-3">
+    <Text variant="caption" color="muted" className="w-24">
+      {label}
+    </Text>
+    <Text variant="caption" selectable className="flex-1">
+      {dateSchema.safeParse(value).success ? formatDate(value) : value}
+    </Text>
+  </View>
+);
+
+export const OutboxEntryCard = ({ entry }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const today = useSelector(selectToday);
+  const project = useSelector(state => selectProject(state, entry.payload.projectId));
+  const { title, fields, editRouteName } = getMutation(entry.name).describe(entry.payload, entry);
+  const isRefused = entry.status === 'refused';
+
+  const handleDiscard = async () => {
+    if (await confirm(DISCARD_QUESTION)) {
+      dispatch(discardEntry(entry.id)).catch(showError);
+    }
+  };
+
+  return (
+    <Card className="gap-2 p-3.5">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" color="muted">
+            {joinParts(project?.name, formatInstant(entry.occurredAt, today))}
+          </Text>
+        </View>
+        <Pill label={isRefused ? 'Not saved' : 'Waiting'} tone={isRefused ? 'danger' : 'warning'} />
+      </View>
+      {entry.summary && <Text variant="caption">{`You ${entry.summary}.`}</Text>}
+      {Object.entries(fields)
+        .filter(([, value]) => value || value === 0)
+        .map(([label, value]) => (
+          <EnteredValue key={label} label={label} value={value} />
+        ))}
+      {isRefused && (
+        <>
+          <Notice tone="danger" icon="error-outline" message={entry.refusal.message} />
+          <View className="-mb-2 flex-row gap-5">
+            <Button
+              variant="link"
+              label="Retry"
+              onPress={() => dispatch(retryEntry(entry.id)).catch(showError)}
+            />
+            {editRouteName && (
+              <Button
+                variant="link"
+                label="Edit"
+                onPress={() => navigation.navigate(editRouteName, { refusedEntryId: entry.id })}
+              />
+            )}
+            <Button variant="link" label="Discard" onPress={handleDiscard} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+};

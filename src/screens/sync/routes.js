@@ -1,0 +1,5 @@
+import { UnsavedChangesScreen } from './UnsavedChangesScreen';
+
+export const syncRoutes = [
+  { name: 'UnsavedChanges', path: 'unsaved', component: UnsavedChangesScreen },
+];

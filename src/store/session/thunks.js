@@ -1,0 +1,65 @@
+import { clockTicked } from '../clock/clockSlice';
+import { createUnreachableRefusal } from '../errors';
+import { getUserPrefix } from '../storageKeys';
+import { removeValues } from '../storedValues';
+import { runCommand } from './callFunction';
+import {
+  identityReceived,
+  selectSessionId,
+  selectUid,
+  sessionStarted,
+  signedOut,
+} from './sessionSlice';
+
+const END_SESSION_TIMEOUT_MS = 3000;
+
+export function signInWithCode({ email, code }) {
+  return async (dispatch, getState, { services }) => {
+    const deviceName = services.deviceInfo.getDeviceName();
+    const { customToken, ...identity } = await dispatch(
+      runCommand('verifySignInCode', { email, code, deviceName }),
+    );
+    await services.backend.signIn(customToken).catch(() => {
+      throw createUnreachableRefusal();
+    });
+    dispatch(sessionStarted(identity));
+  };
+}
+
+/** Runs a command that returns the user's `{ account, member }`, and shows the result at once. */
+export function runIdentityCommand(name, payload) {
+  return async dispatch => {
+    dispatch(identityReceived(await dispatch(runCommand(name, payload))));
+  };
+}
+
+/** Signs out and removes the user's data from the phone, unsent changes included. */
+export function signOut() {
+  return async (dispatch, getState, { services, waitUntilSettled }) => {
+    const uid = selectUid(getState());
+    // Signing out must work offline. The session then stays listed until another device ends it.
+    await dispatch(runCommand('endSession', {}, { timeoutMs: END_SESSION_TIMEOUT_MS })).catch(
+      () => {},
+    );
+    dispatch(signedOut());
+    await waitUntilSettled();
+    await removeValues(services.storage, getUserPrefix(uid));
+  };
+}
+
+/** Brings the clock, the session and the outbox up to date, at launch and on return to the app. */
+export function resumeSession() {
+  return async (dispatch, getState, { getEngine }) => {
+    dispatch(clockTicked({ phoneTime: Date.now() }));
+    getEngine()?.sender.skipBackoff();
+    if (selectSessionId(getState())) {
+      // A failure needs no handling: a revocation signs the user out, and the next resume retries.
+      await dispatch(runCommand('touchSession')).catch(() => {});
+      dispatch(clockTicked({ phoneTime: Date.now() }));
+    }
+  };
+}
+
+export function suspendSession() {
+  return (dispatch, getState, { getEngine }) => getEngine()?.cache.flush();
+}

@@ -1,0 +1,119 @@
+import { isAccessReduced } from '@postreel/functions/domain/permissions';
+import { selectLatestServerTime } from '../clock/clockSlice';
+import { selectPendingProjectIds } from '../members/selectors';
+import { selectRecentProjects } from '../projects/selectors';
+import { callFunction } from '../session/callFunction';
+import { selectServerMember } from '../session/sessionSlice';
+import { getAreaPrefix } from '../storageKeys';
+import { readValues } from '../storedValues';
+import { watchState } from '../watchState';
+import { createDocumentCache } from './cache/createDocumentCache';
+import { createScopedAccess } from './createScopedAccess';
+import { createOutbox } from './outbox/createOutbox';
+import { createSender } from './outbox/createSender';
+import { sendLeadingEntries } from './outbox/sendEntries';
+import { selectPendingEntries } from './outboxSlice';
+import { selectCoreRequests } from './subscriptions/coreRequests';
+import { createSubscriptions } from './subscriptions/createSubscriptions';
+import { keepListening } from './subscriptions/keepListening';
+import { selectIsOnline, syncStarted } from './syncSlice';
+
+const FIRST_SCREEN_COLLECTIONS = ['organizations', 'projects', 'recentProjects'];
+
+/** The cache, subscriptions and outbox of one user in one organization, `scope` `{ uid, orgId }`. */
+export function createSyncEngine({ store, services, scope }) {
+  const { backend, logError } = services;
+  const access = createScopedAccess(store, services.storage);
+  let stopFunctions = [];
+  let isClosed = false;
+  const context = {
+    store: access.store,
+    storage: access.storage,
+    services,
+    backend,
+    logError,
+    scope,
+    callFunction: async (name, data) => {
+      if (isClosed) {
+        throw new Error(`${name} was called after the sync engine closed`);
+      }
+      return store.dispatch(callFunction(name, data));
+    },
+    getLatestServerTime: () => selectLatestServerTime(store.getState()),
+  };
+  const cache = createDocumentCache(context);
+  const outbox = createOutbox({ ...context, cache });
+  const subscriptions = createSubscriptions({ ...context, cache });
+  const sender = createSender(context, {
+    getEntries: () => selectPendingEntries(store.getState()),
+    sendEntries: entries => sendLeadingEntries({ ...context, cache, outbox }, entries),
+  });
+
+  async function loadFirstScreen() {
+    await cache.open();
+    await cache.applyAccess(selectServerMember(access.store.getState()));
+    await Promise.all(FIRST_SCREEN_COLLECTIONS.map(collection => cache.loadQuery(collection)));
+    const recentIds = selectRecentProjects(access.store.getState()).map(project => project.id);
+    await cache.loadQuery('nodes', [['projectId', 'in', recentIds]]);
+  }
+
+  function handleMemberChange(member, previousMember) {
+    if (!member) {
+      return;
+    }
+    if (previousMember && isAccessReduced(previousMember, member)) {
+      // The purge removes cursors, and a listener that stayed open would advance them again.
+      subscriptions.stopListeners();
+    }
+    cache.applyAccess(member).then(subscriptions.retryFailedListeners);
+  }
+
+  function watchCoreRequests() {
+    let unsubscribeFunctions = [];
+    return watchState(store, selectCoreRequests, requests => {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      unsubscribeFunctions = Object.values(requests).map(subscriptions.subscribe);
+    });
+  }
+
+  function watchOrganization() {
+    const key = { collection: 'organizations', id: scope.orgId };
+    const storeDocument = document =>
+      cache.storeRecords([{ collection: key.collection, document }]);
+    return keepListening(onError =>
+      backend.subscribeToDocument(scope, key, storeDocument, onError),
+    );
+  }
+
+  async function start() {
+    const [localValues] = await Promise.all([
+      readValues(access.storage, getAreaPrefix(scope, 'local')),
+      outbox.loadEntries(),
+      loadFirstScreen(),
+    ]);
+    if (isClosed) {
+      return;
+    }
+    store.dispatch(syncStarted({ localValues: Object.fromEntries(localValues) }));
+    stopFunctions = [
+      watchState(store, selectServerMember, handleMemberChange),
+      watchState(store, selectPendingProjectIds, subscriptions.scheduleReconcile),
+      watchCoreRequests(),
+      watchOrganization(),
+      watchState(store, selectPendingEntries, sender.sendPending),
+      watchState(store, selectIsOnline, sender.skipBackoff),
+    ];
+  }
+
+  /** Resolves once no write to storage is in progress. */
+  async function close() {
+    isClosed = true;
+    access.close();
+    stopFunctions.forEach(stop => stop());
+    sender.close();
+    subscriptions.close();
+    await Promise.all([cache.close(), outbox.waitUntilIdle()]);
+  }
+
+  return { ...context, cache, outbox, subscriptions, sender, start, close };
+}

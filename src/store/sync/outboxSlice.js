@@ -1,0 +1,59 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { getMutation } from '@postreel/functions/domain/runMutation';
+import { sortBy } from '../../utils/arrays';
+import { syncStopped } from './syncSlice';
+
+function removeEntries(entries, entryIds) {
+  return entries.filter(entry => !entryIds.includes(entry.id));
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: [],
+  reducers: {
+    entriesStored: (entries, { payload }) => {
+      const otherEntries = removeEntries(
+        entries,
+        payload.map(entry => entry.id),
+      );
+      return sortBy([...otherEntries, ...payload], entry => entry.sequence);
+    },
+    entriesRemoved: (entries, { payload }) => removeEntries(entries, payload),
+  },
+  extraReducers: builder => builder.addCase(syncStopped, () => []),
+});
+
+export const { entriesStored, entriesRemoved } = outboxSlice.actions;
+
+/** A silent entry, such as a read receipt, is bookkeeping: it is never counted or listed. */
+export function isSilentEntry(entry) {
+  return Boolean(getMutation(entry.name).isSilent);
+}
+
+export const selectEntries = state => state.outbox;
+
+export const selectPendingEntries = createSelector([selectEntries], entries =>
+  entries.filter(entry => entry.status === 'pending'),
+);
+
+export const selectRefusedEntries = createSelector([selectEntries], entries =>
+  entries.filter(entry => entry.status === 'refused'),
+);
+
+export const selectUnsentEntries = createSelector([selectPendingEntries], entries =>
+  entries.filter(entry => !isSilentEntry(entry)),
+);
+
+const selectStatusesByDocumentId = createSelector(
+  [selectUnsentEntries, selectRefusedEntries],
+  (unsentEntries, refusedEntries) =>
+    new Map(
+      [...unsentEntries, ...refusedEntries].flatMap(entry =>
+        entry.changes.map(change => [change.id, entry.status]),
+      ),
+    ),
+);
+
+/** `pending` or `refused` if the document has an unsaved change, otherwise undefined. */
+export const selectSyncStatus = (state, documentId) =>
+  selectStatusesByDocumentId(state).get(documentId);

@@ -1,0 +1,87 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { applyChange, isLiveDocument } from '@postreel/functions/domain/changes';
+import { groupBy } from '../../utils/arrays';
+import { getGroupId, getGroupKey, parseGroupKey } from './groups';
+import { selectPendingEntries } from './outboxSlice';
+
+// These selectors return the server's documents with the outbox's pending changes on top. A result
+// keeps its identity until its own group changes, so derived values can be memoized per project.
+
+const EMPTY_OBJECT = {};
+
+const getEntryChanges = weakMapMemoize(entry =>
+  entry.changes.map(change => ({ ...change, occurredAt: entry.occurredAt })),
+);
+
+const selectChangesByGroupKey = createSelector([selectPendingEntries], entries =>
+  groupBy(entries.flatMap(getEntryChanges), change =>
+    getGroupKey(change.collection, change.projectId),
+  ),
+);
+
+function applyPendingChange(current, change) {
+  const isApplicable =
+    change.type === 'upsert' || isLiveDocument(current) !== (change.type === 'create');
+  if (!isApplicable) {
+    return current;
+  }
+  const document = applyChange(current, change, { orgId: current?.orgId, now: change.occurredAt });
+  // `revision` stays the server's, so that 0 identifies a document that exists only on this phone.
+  return { ...document, revision: current?.revision ?? 0 };
+}
+
+const applyPendingChanges = weakMapMemoize((group, changes) => {
+  const documentsById = { ...group };
+  changes.forEach(change => {
+    documentsById[change.id] = applyPendingChange(documentsById[change.id], change);
+  });
+  return documentsById;
+});
+
+const listLiveDocuments = weakMapMemoize(group => Object.values(group).filter(isLiveDocument));
+
+export const selectServerGroups = (state, collection) =>
+  state.documents[collection] ?? EMPTY_OBJECT;
+
+/** One group's documents by id, without pending changes and with tombstones. */
+export const selectServerGroup = (state, collection, projectId) =>
+  selectServerGroups(state, collection)[getGroupId(collection, projectId)] ?? EMPTY_OBJECT;
+
+/** One group's documents by id, with tombstones. */
+export function selectGroup(state, collection, projectId) {
+  const group = selectServerGroup(state, collection, projectId);
+  const changes = selectChangesByGroupKey(state).get(getGroupKey(collection, projectId));
+  return changes ? applyPendingChanges(group, changes) : group;
+}
+
+/** Returns null if the document is deleted or not stored. Small collections need no `projectId`. */
+export function selectDocument(state, collection, id, projectId) {
+  const document = selectGroup(state, collection, projectId)[id];
+  return isLiveDocument(document) ? document : null;
+}
+
+/** One project's documents, or all documents of a collection that is not grouped by project. */
+export const selectDocuments = (state, collection, projectId) =>
+  listLiveDocuments(selectGroup(state, collection, projectId));
+
+const selectGroupIds = createSelector(
+  [selectServerGroups, selectChangesByGroupKey, (state, collection) => collection],
+  (serverGroups, changesByGroupKey, collection) => {
+    const pendingGroupIds = [...changesByGroupKey.keys()]
+      .map(parseGroupKey)
+      .filter(group => group.collection === collection)
+      .map(group => group.groupId);
+    return [...new Set([...Object.keys(serverGroups), ...pendingGroupIds])];
+  },
+);
+
+// Holds a result for each of the few collections that are read across projects at one time.
+const joinLists = lruMemoize((...lists) => lists.flat(), { maxSize: 12 });
+
+/** The documents of several projects, for a collection that is grouped by project. */
+export const selectProjectsDocuments = (state, collection, projectIds) =>
+  joinLists(...projectIds.map(projectId => selectDocuments(state, collection, projectId)));
+
+/** Every loaded document of a collection, those of archived projects included. */
+export const selectAllDocuments = (state, collection) =>
+  selectProjectsDocuments(state, collection, selectGroupIds(state, collection));

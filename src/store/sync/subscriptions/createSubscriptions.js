@@ -1,0 +1,158 @@
+import { hasProject } from '@postreel/functions/domain/permissions';
+import { groupBy, splitIntoChunks } from '../../../utils/arrays';
+import { selectPendingProjectIds } from '../../members/selectors';
+import { selectServerMember } from '../../session/sessionSlice';
+import { getCursorKey } from '../cache/cursors';
+import { WHOLE_COLLECTION } from '../groups';
+import { getRequestFilters, openQueryListener } from './openQueryListener';
+
+// Firestore's limit for the operand of an `in` filter.
+const MAX_PROJECTS_PER_QUERY = 30;
+
+/**
+ * Serves subscription requests with as few listeners as possible. A request is
+ * `{ collection, mode, projectIds?, filters?, orderBy?, limit? }`; docs/architecture.md has the modes.
+ * A target is one request in one project, and is identified by its cursor key.
+ */
+export function createSubscriptions(context) {
+  const { store, cache, logError } = context;
+  const registrations = new Set();
+  const listeners = new Set();
+  const statusObservers = new Set();
+  let isReconcileScheduled = false;
+  let isClosed = false;
+
+  /** Leaves out the projects that the server would deny or does not have yet. */
+  function getTargets(request) {
+    const member = selectServerMember(store.getState());
+    const pendingProjectIds = selectPendingProjectIds(store.getState());
+    const projectIds = request.projectIds?.filter(
+      projectId =>
+        member && hasProject(member, projectId) && !pendingProjectIds.includes(projectId),
+    );
+    return (projectIds ?? [WHOLE_COLLECTION]).map(projectId => ({
+      request,
+      projectId,
+      key: getCursorKey(request, projectId),
+    }));
+  }
+
+  function notifyObservers() {
+    statusObservers.forEach(notify => notify());
+  }
+
+  function stopListener(listener) {
+    listeners.delete(listener);
+    listener.stop?.();
+  }
+
+  async function startListener(targets) {
+    const { request } = targets[0];
+    const projectIds = targets.map(target => target.projectId);
+    const listener = { keys: targets.map(target => target.key), hasFailed: false, stop: null };
+    listeners.add(listener);
+    // Loading comes first, because it removes the cursor of a corrupt group.
+    await cache.loadQuery(request.collection, getRequestFilters(request, projectIds));
+    notifyObservers();
+    if (listeners.has(listener)) {
+      const onSettled = ({ hasFailed }) => {
+        listener.hasFailed = hasFailed;
+        notifyObservers();
+      };
+      listener.stop = openQueryListener(context, { request, projectIds, onSettled });
+    }
+  }
+
+  function reconcileListeners() {
+    isReconcileScheduled = false;
+    const targets = isClosed
+      ? []
+      : [...registrations].flatMap(({ request }) => getTargets(request));
+    const uncoveredTargets = new Map(targets.map(target => [target.key, target]));
+    [...listeners]
+      .filter(({ keys }) => !keys.every(key => uncoveredTargets.has(key)))
+      .forEach(stopListener);
+    listeners.forEach(({ keys }) => keys.forEach(key => uncoveredTargets.delete(key)));
+    // A query starts from its lowest cursor, so targets without one are queried separately.
+    const getQueryKey = ({ request, projectId, key }) =>
+      [
+        getCursorKey(request, ''),
+        projectId === WHOLE_COLLECTION,
+        cache.getCursor(key) === undefined,
+      ].join();
+    [...groupBy([...uncoveredTargets.values()], getQueryKey).values()]
+      .flatMap(similarTargets => splitIntoChunks(similarTargets, MAX_PROJECTS_PER_QUERY))
+      .forEach(chunk =>
+        startListener(chunk).catch(error => logError('Starting a listener failed', error)),
+      );
+  }
+
+  function scheduleReconcile() {
+    if (!isReconcileScheduled) {
+      isReconcileScheduled = true;
+      Promise.resolve().then(reconcileListeners);
+    }
+  }
+
+  /** Returns a function that ends the subscription. */
+  function subscribe(request) {
+    const registration = { request };
+    registrations.add(registration);
+    scheduleReconcile();
+    return () => {
+      registrations.delete(registration);
+      scheduleReconcile();
+    };
+  }
+
+  /** `restoring` from storage, `loading` for the first time, `failed`, or `ready`. */
+  function getStatus(request) {
+    const targets = getTargets(request);
+    const filters = getRequestFilters(
+      request,
+      targets.map(target => target.projectId),
+    );
+    if (!cache.isQueryLoaded(request.collection, filters)) {
+      return 'restoring';
+    }
+    const missingKeys = targets
+      .map(target => target.key)
+      .filter(key => cache.getCursor(key) === undefined);
+    if (missingKeys.length === 0) {
+      return 'ready';
+    }
+    const hasFailed = [...listeners].some(
+      listener => listener.hasFailed && listener.keys.some(key => missingKeys.includes(key)),
+    );
+    return hasFailed ? 'failed' : 'loading';
+  }
+
+  function observeStatus(notify) {
+    statusObservers.add(notify);
+    return () => statusObservers.delete(notify);
+  }
+
+  function stopListeners() {
+    [...listeners].forEach(stopListener);
+  }
+
+  function retryFailedListeners() {
+    [...listeners].filter(listener => listener.hasFailed).forEach(stopListener);
+    scheduleReconcile();
+  }
+
+  function close() {
+    isClosed = true;
+    stopListeners();
+  }
+
+  return {
+    subscribe,
+    getStatus,
+    observeStatus,
+    stopListeners,
+    retryFailedListeners,
+    scheduleReconcile,
+    close,
+  };
+}
