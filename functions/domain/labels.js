@@ -1,3 +1,5 @@
+export const FORMER_MEMBER_NAME = 'Former member';
+
 export const ROLE_LABELS = { member: 'Member', coordinator: 'Coordinator', admin: 'Admin' };
 
 export const SECTION_LABELS = {

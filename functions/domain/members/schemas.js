@@ -7,6 +7,7 @@ export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_LIFETIME_DAYS = 7;
 export const MAX_INVITE_ADDRESS_COUNT = 50;
+export const MAX_INVITE_COUNT_PER_DAY = 200;
 
 export const displayNameSchema = createTextSchema(60, 'Enter your name');
 export const organizationNameSchema = createTextSchema(80, 'Enter your studio’s name');
@@ -34,6 +35,23 @@ export const accessSchema = z.strictObject({
 export const inviteAddressesSchema = z
   .array(emailSchema)
   .max(MAX_INVITE_ADDRESS_COUNT, `Invite at most ${MAX_INVITE_ADDRESS_COUNT} people at a time`);
+
+/** Finds the addresses in pasted text, such as "Asha <asha@studio.in>; kabir@studio.in". */
+export const pastedAddressesSchema = z
+  .string()
+  .max(20000, `Invite at most ${MAX_INVITE_ADDRESS_COUNT} people at a time`)
+  .transform((text, context) => {
+    const entries = text
+      .replace(/(?:"[^"]*"\s*|[^<>,;\n@"]{0,80})<([^<>]*)>/g, ' $1 ')
+      .split(/[\s,;]+/)
+      .filter(Boolean);
+    const invalidEntry = entries.find(entry => !emailSchema.safeParse(entry).success);
+    if (invalidEntry) {
+      context.addIssue(`“${invalidEntry.slice(0, 60)}” isn’t an email address`);
+    }
+    return [...new Set(entries.map(entry => entry.toLowerCase()))];
+  })
+  .pipe(inviteAddressesSchema);
 
 export function getDefaultAccess(role) {
   if (role === 'member') {

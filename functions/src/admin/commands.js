@@ -1,1 +1,2 @@
-export {};
+export * from './inviteCommands.js';
+export * from './memberCommands.js';

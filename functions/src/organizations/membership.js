@@ -20,8 +20,15 @@ export async function addMember(source, transaction, { uid, access, otherChanges
   if (!account.displayName) {
     throw new Refusal('name_required', 'Enter your name first.');
   }
-  const { displayName, photoKey = null } = account;
-  const member = { id: uid, uid, displayName, photoKey, status: 'active', ...access };
+  const photoKey = (await source.readDocument('members', uid))?.photoKey ?? null;
+  const member = {
+    id: uid,
+    uid,
+    displayName: account.displayName,
+    photoKey,
+    status: 'active',
+    ...access,
+  };
   await writeChanges(source, [buildUpsert('members', member), ...otherChanges]);
   updateAccount(transaction, uid, { orgId: source.orgId });
 }

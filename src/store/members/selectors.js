@@ -1,12 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { FORMER_MEMBER_NAME } from '@postreel/functions/domain/labels';
 import { canCoordinate, hasSection, isAdmin } from '@postreel/functions/domain/permissions';
 import { sortBy } from '../../utils/arrays';
 import { selectOrgId, selectServerMember } from '../session/sessionSlice';
 import { selectPendingEntries } from '../sync/outboxSlice';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 
-export const FORMER_MEMBER_NAME = 'Former member';
+export { FORMER_MEMBER_NAME };
 
 // Screens render once more after a sign-out or a removal, before they unmount.
 const MEMBER_WITHOUT_ACCESS = {

@@ -2,6 +2,7 @@ import { clockTicked } from '../clock/clockSlice';
 import { createUnreachableRefusal } from '../errors';
 import { getUserPrefix } from '../storageKeys';
 import { removeValues } from '../storedValues';
+import { storeRecords } from '../sync/thunks';
 import { runCommand } from './callFunction';
 import {
   identityReceived,
@@ -33,17 +34,37 @@ export function runIdentityCommand(name, payload) {
   };
 }
 
+/** Runs a command that returns the records that it wrote, and shows them at once. */
+export function runRecordCommand(name, payload) {
+  return async dispatch => dispatch(storeRecords(await dispatch(runCommand(name, payload))));
+}
+
+function clearUserData(uid) {
+  return async (dispatch, getState, { services, waitUntilSettled }) => {
+    dispatch(signedOut());
+    await waitUntilSettled();
+    await removeValues(services.storage, getUserPrefix(uid));
+  };
+}
+
+/** Runs `signOutEverywhere` or `deleteAccount`, and then removes the user's data from the phone. */
+export function runSignOutCommand(name) {
+  return async (dispatch, getState) => {
+    const uid = selectUid(getState());
+    await dispatch(runCommand(name));
+    await dispatch(clearUserData(uid));
+  };
+}
+
 /** Signs out and removes the user's data from the phone, unsent changes included. */
 export function signOut() {
-  return async (dispatch, getState, { services, waitUntilSettled }) => {
+  return async (dispatch, getState) => {
     const uid = selectUid(getState());
     // Signing out must work offline. The session then stays listed until another device ends it.
     await dispatch(runCommand('endSession', {}, { timeoutMs: END_SESSION_TIMEOUT_MS })).catch(
       () => {},
     );
-    dispatch(signedOut());
-    await waitUntilSettled();
-    await removeValues(services.storage, getUserPrefix(uid));
+    await dispatch(clearUserData(uid));
   };
 }
 

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { buildUpdate } from '../../domain/changes.js';
+import { createReader } from '../../domain/createReader.js';
+import {
+  assertAnotherAdmin,
+  buildTeamRemovals,
+  loadActiveMember,
+} from '../../domain/members/membership.js';
+import { accessSchema, organizationNameSchema } from '../../domain/members/schemas.js';
+import { isAdmin } from '../../domain/permissions.js';
+import { idSchema } from '../../domain/schemas.js';
+import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
+import { writeChanges } from '../mutations/writeChanges.js';
+import { assertProjectsExist } from './assertProjectsExist.js';
+import { buildAdminActivity } from './buildAdminActivity.js';
+import { endMembership } from './endMembership.js';
+
+export const updateMember = {
+  access: 'admin',
+  schema: z.strictObject({ uid: idSchema, access: accessSchema.partial() }),
+  async run({ payload: { uid, access }, caller }) {
+    await assertProjectsExist(caller.orgId, access.projectIds);
+    return runOrganizationTransaction(caller.orgId, async source => {
+      const reader = createReader(source);
+      await reader.acquireLock('members');
+      const member = { ...(await loadActiveMember(reader, uid)), ...access };
+      if (!isAdmin(member)) {
+        assertAnotherAdmin(
+          await reader.listDocuments('members', [
+            ['status', '==', 'active'],
+            ['role', '==', 'admin'],
+          ]),
+          uid,
+        );
+      }
+      return writeChanges(source, [
+        buildUpdate('members', member, access),
+        ...(await buildTeamRemovals(reader, member)),
+        buildAdminActivity({
+          action: 'updateMember',
+          actorUid: caller.uid,
+          summary: 'changed a member’s access',
+          details: { uid, ...access },
+        }),
+      ]);
+    });
+  },
+};
+
+export const removeMember = {
+  access: 'admin',
+  schema: z.strictObject({ uid: idSchema }),
+  run: ({ payload, caller }) =>
+    endMembership({ orgId: caller.orgId, uid: payload.uid, actorUid: caller.uid }),
+};
+
+export const renameOrganization = {
+  access: 'admin',
+  schema: z.strictObject({ name: organizationNameSchema }),
+  run: ({ payload, caller }) =>
+    runOrganizationTransaction(caller.orgId, source =>
+      writeChanges(source, [buildUpdate('organizations', { id: caller.orgId }, payload)]),
+    ),
+};
