@@ -1,14 +1,23 @@
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectActiveMember } from '../store/members/selectors';
 import { TONE_FILL_CLASSES } from '../theme/tones';
 import { getInitials, pickByKey } from '../utils/text';
 import { Icon } from './Icon';
+import { useMediaFile } from './media/useMediaFile';
 import { Text } from './Text';
 
 export function getMemberTone(uid) {
   return pickByKey(['info', 'success', 'review', 'warning'], uid);
 }
+
+/** Covers the initials once the photo is on the phone. */
+const AvatarPhoto = ({ photoKey }) => {
+  const { uri } = useMediaFile(photoKey);
+  return uri ? (
+    <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+  ) : null;
+};
 
 /** Decorative: the member's name belongs in the text or label beside it. `uid` may be null. */
 export const Avatar = ({ uid, size = 32 }) => {
@@ -32,6 +41,7 @@ export const Avatar = ({ uid, size = 32 }) => {
       ) : (
         <Icon name="person-outline" size={size * 0.56} color="on-neutral" />
       )}
+      {Boolean(member?.photoKey) && <AvatarPhoto photoKey={member.photoKey} />}
     </View>
   );
 };

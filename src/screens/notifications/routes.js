@@ -1,1 +1,3 @@
-export const notificationsRoutes = [];
+import { PhotoViewerScreen } from '../media/PhotoViewerScreen';
+
+export const notificationsRoutes = [{ name: 'PhotoViewer', component: PhotoViewerScreen }];
