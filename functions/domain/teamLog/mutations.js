@@ -1,1 +1,65 @@
-export {};
+import { z } from 'zod';
+import { buildCreate, buildDelete, buildUpdate } from '../changes.js';
+import { getDateAt } from '../dates.js';
+import { assertProject, assertSection, NO_PROJECT } from '../permissions.js';
+import { loadActiveProject } from '../projects/access.js';
+import { createForbiddenRefusal, Refusal } from '../Refusal.js';
+import { idSchema } from '../schemas.js';
+import { logEntryFieldsSchema } from './schemas.js';
+
+const entryKeyShape = { projectId: idSchema, entryId: idSchema };
+
+function assertNotInFuture({ occurredAt, utcOffsetMinutes }, date) {
+  if (date > getDateAt(occurredAt, utcOffsetMinutes)) {
+    throw new Refusal('invalid', 'Choose today or an earlier date', { field: 'date' });
+  }
+}
+
+async function loadOwnEntry({ payload, member, reader }) {
+  assertSection(member, 'team_log');
+  assertProject(member, payload.projectId);
+  const entry = await reader.getDocument('logEntries', payload.entryId, payload.projectId);
+  if (entry.authorUid !== member.uid) {
+    throw createForbiddenRefusal('Only its author can change a log entry.');
+  }
+  return entry;
+}
+
+export const createLogEntry = {
+  schema: z.strictObject({ ...entryKeyShape, ...logEntryFieldsSchema.shape }),
+  describe: ({ text, date }) => ({ title: 'New log entry', fields: { Entry: text, Date: date } }),
+  async getResult(context) {
+    const { entryId, projectId, text, date } = context.payload;
+    assertSection(context.member, 'team_log');
+    assertNotInFuture(context, date);
+    if (projectId !== NO_PROJECT) {
+      await loadActiveProject(context);
+    }
+    const entry = { id: entryId, projectId, text, date, authorUid: context.member.uid };
+    return { changes: [buildCreate('logEntries', entry)] };
+  },
+};
+
+export const updateLogEntry = {
+  schema: z.strictObject({ ...entryKeyShape, fields: logEntryFieldsSchema.partial() }),
+  describe: ({ fields }) => ({
+    title: 'Edited log entry',
+    fields: { Entry: fields.text, Date: fields.date },
+  }),
+  async getResult(context) {
+    const { fields } = context.payload;
+    const entry = await loadOwnEntry(context);
+    if (fields.date) {
+      assertNotInFuture(context, fields.date);
+    }
+    return { changes: [buildUpdate('logEntries', entry, fields)] };
+  },
+};
+
+export const deleteLogEntry = {
+  schema: z.strictObject(entryKeyShape),
+  describe: () => ({ title: 'Deleted log entry', fields: {} }),
+  async getResult(context) {
+    return { changes: [buildDelete('logEntries', await loadOwnEntry(context))] };
+  },
+};

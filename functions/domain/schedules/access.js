@@ -1,0 +1,35 @@
+import { assertCoordinator, assertSection, NO_PROJECT } from '../permissions.js';
+import { assertTeamMember, loadActiveProject, loadMember } from '../projects/access.js';
+import { Refusal } from '../Refusal.js';
+
+export function assertScheduler(member) {
+  assertSection(member, 'schedules');
+  assertCoordinator(member);
+}
+
+/** Loads the active project of `payload.projectId`, or returns null for `NO_PROJECT`. */
+export function loadOptionalProject(context) {
+  return context.payload.projectId === NO_PROJECT ? null : loadActiveProject(context);
+}
+
+export function loadResource(reader, resourceId) {
+  return reader.getDocument('resources', resourceId, NO_PROJECT);
+}
+
+/** `project` is null for leave and maintenance, which may name any active member. */
+export async function assertBookablePerson(reader, project, uid) {
+  if (project) {
+    assertTeamMember(project, uid, 'uid');
+  }
+  if ((await loadMember(reader, uid)).status !== 'active') {
+    throw new Refusal('not_on_team', 'This person has left the studio', { field: 'uid' });
+  }
+}
+
+/** The name of the booking's room, or of its person if it has no room. */
+export async function loadSubjectName(reader, { resourceId, uid }) {
+  if (resourceId) {
+    return (await reader.findDocument('resources', resourceId, NO_PROJECT))?.name ?? 'a room';
+  }
+  return (await loadMember(reader, uid)).displayName;
+}

@@ -1,0 +1,28 @@
+import { addDays, countDaysBetween, getWeekdayIndex } from '../dates.js';
+import { MAX_BOOKING_DURATION_MS } from './schemas.js';
+
+// An interval is `{ start, end }`. It excludes its end, so adjacent intervals do not overlap.
+
+export function hasOverlap(left, right) {
+  return left.start < right.end && right.start < left.end;
+}
+
+/** The filters whose result includes every booking or busy interval that overlaps the interval. */
+export function getOverlapFilters({ start, end }) {
+  return [
+    ['start', '>', start - MAX_BOOKING_DURATION_MS],
+    ['start', '<', end],
+  ];
+}
+
+/** The dates from `date` to `untilDate` whose weekday index (0 is Monday) is in `weekdays`. */
+export function listRepeatDates({ date, untilDate, weekdays }) {
+  const dayCount = Math.max(countDaysBetween(date, untilDate) + 1, 0);
+  return Array.from({ length: dayCount }, (_, index) => addDays(date, index)).filter(repeatDate =>
+    weekdays.includes(getWeekdayIndex(repeatDate)),
+  );
+}
+
+export function shiftInterval({ start, end }, offset) {
+  return { start: start + offset, end: end + offset };
+}
