@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
@@ -12,7 +12,7 @@ export const PhotoViewerScreen = ({ navigation, route }) => {
   const { mediaKeys, index: initialIndex = 0 } = route.params;
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
-  const [gallery, setGallery] = useState(null);
+  const galleryRef = useRef(null);
   const photoCount = mediaKeys.length;
 
   const renderPhoto = useCallback(
@@ -28,7 +28,7 @@ export const PhotoViewerScreen = ({ navigation, route }) => {
       label={label}
       color="white"
       isDisabled={!mediaKeys[index + step]}
-      onPress={() => gallery.setIndex(index + step)}
+      onPress={() => galleryRef.current.setIndex(index + step)}
     />
   );
 
@@ -36,7 +36,7 @@ export const PhotoViewerScreen = ({ navigation, route }) => {
     <View className="flex-1 bg-black">
       <StatusBar barStyle="light-content" />
       <Gallery
-        ref={setGallery}
+        ref={galleryRef}
         data={mediaKeys}
         initialIndex={initialIndex}
         keyExtractor={getPhotoKey}
