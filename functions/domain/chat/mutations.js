@@ -1,1 +1,2 @@
-export {};
+export { deleteMessage, sendMessage } from './messages.js';
+export { markMessagesRead, markMessagesReceived } from './receipts.js';

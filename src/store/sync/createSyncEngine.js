@@ -1,4 +1,6 @@
 import { isAccessReduced } from '@postreel/functions/domain/permissions';
+import { watchDeletedPhotos } from '../chat/watchDeletedPhotos';
+import { watchIncomingMessages } from '../chat/watchIncomingMessages';
 import { selectLatestServerTime } from '../clock/clockSlice';
 import { selectPendingProjectIds } from '../members/selectors';
 import { selectRecentProjects } from '../projects/selectors';
@@ -9,9 +11,9 @@ import { readValues } from '../storedValues';
 import { watchState } from '../watchState';
 import { createDocumentCache } from './cache/createDocumentCache';
 import { createScopedAccess } from './createScopedAccess';
+import { createLaneSenders } from './outbox/createLaneSenders';
 import { createOutbox } from './outbox/createOutbox';
-import { createSender } from './outbox/createSender';
-import { sendLeadingEntries } from './outbox/sendEntries';
+import { watchFailedMessages, watchMessageTimeouts } from './outbox/watchMessageEntries';
 import { selectPendingEntries } from './outboxSlice';
 import { selectCoreRequests } from './subscriptions/coreRequests';
 import { createSubscriptions } from './subscriptions/createSubscriptions';
@@ -39,15 +41,14 @@ export function createSyncEngine({ store, services, scope }) {
       }
       return store.dispatch(callFunction(name, data));
     },
+    watchState: (selectValue, onChange) => watchState(store, selectValue, onChange),
     getLatestServerTime: () => selectLatestServerTime(store.getState()),
   };
   const cache = createDocumentCache(context);
   const outbox = createOutbox({ ...context, cache });
   const subscriptions = createSubscriptions({ ...context, cache });
-  const sender = createSender(context, {
-    getEntries: () => selectPendingEntries(store.getState()),
-    sendEntries: entries => sendLeadingEntries({ ...context, cache, outbox }, entries),
-  });
+  const sender = createLaneSenders({ ...context, cache, outbox });
+  const engine = { ...context, cache, outbox, subscriptions, sender, start, close };
 
   async function loadFirstScreen() {
     await cache.open();
@@ -102,6 +103,10 @@ export function createSyncEngine({ store, services, scope }) {
       watchOrganization(),
       watchState(store, selectPendingEntries, sender.sendPending),
       watchState(store, selectIsOnline, sender.skipBackoff),
+      watchMessageTimeouts(engine),
+      watchFailedMessages(engine),
+      watchIncomingMessages(engine),
+      watchDeletedPhotos(engine),
     ];
   }
 
@@ -115,5 +120,5 @@ export function createSyncEngine({ store, services, scope }) {
     await Promise.all([cache.close(), outbox.waitUntilIdle()]);
   }
 
-  return { ...context, cache, outbox, subscriptions, sender, start, close };
+  return engine;
 }

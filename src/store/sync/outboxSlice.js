@@ -19,11 +19,17 @@ export const outboxSlice = createSlice({
       return sortBy([...otherEntries, ...payload], entry => entry.sequence);
     },
     entriesRemoved: (entries, { payload }) => removeEntries(entries, payload),
+    uploadProgressed: (entries, { payload: { entryId, uploadPercent } }) => {
+      const entry = entries.find(({ id }) => id === entryId);
+      if (entry) {
+        entry.uploadPercent = uploadPercent;
+      }
+    },
   },
   extraReducers: builder => builder.addCase(syncStopped, () => []),
 });
 
-export const { entriesStored, entriesRemoved } = outboxSlice.actions;
+export const { entriesStored, entriesRemoved, uploadProgressed } = outboxSlice.actions;
 
 /** A silent entry, such as a read receipt, is bookkeeping: it is never counted or listed. */
 export function isSilentEntry(entry) {
@@ -39,6 +45,14 @@ export const selectPendingEntries = createSelector([selectEntries], entries =>
 export const selectRefusedEntries = createSelector([selectEntries], entries =>
   entries.filter(entry => entry.status === 'refused'),
 );
+
+/** The messages that timed out. They stay in the outbox, unsent, until Retry or Discard. */
+export const selectFailedEntries = createSelector([selectEntries], entries =>
+  entries.filter(entry => entry.status === 'failed'),
+);
+
+export const selectIsEntryPending = (state, entryId) =>
+  selectPendingEntries(state).some(entry => entry.id === entryId);
 
 export const selectUnsentEntries = createSelector([selectPendingEntries], entries =>
   entries.filter(entry => !isSilentEntry(entry)),

@@ -7,6 +7,7 @@ import { memberReceived, selectServerMember } from '../../session/sessionSlice';
 import { getGroupKey, isGroupedByProject, parseGroupKey, WHOLE_COLLECTION } from '../groups';
 import { createGroupStore, MAX_CACHE_LENGTH } from './createGroupStore';
 import { filterCursors } from './cursors';
+import { getHistoryStartKey, getRestartedStart } from './history';
 import { mergeDocuments, removeDocuments, removeUnlistedDocuments } from './mergeDocuments';
 
 const FLUSH_DELAY_MS = 300;
@@ -103,16 +104,54 @@ export function createDocumentCache({ store, storage, scope, logError }) {
     });
   }
 
+  /** Drops a history that `snapshot` does not overlap: it may lack messages and deletions. */
+  function restartHistory({ groupKey, limit }, { documents }, cursorKey) {
+    const start = getRestartedStart({ documents, limit, cursor: index.cursors[cursorKey] });
+    if (start !== null) {
+      index.cursors[getHistoryStartKey(groupKey)] = start;
+      updateGroups([groupKey], group =>
+        removeDocuments(group, ({ updatedAt }) => updatedAt < start),
+      );
+    }
+  }
+
+  function getHistoryStart(groupKey) {
+    return index.cursors[getHistoryStartKey(groupKey)];
+  }
+
+  /** Moves a history's start back to `start`, unless it has restarted since it was `previousStart`. */
+  function extendHistory(groupKey, { previousStart, start }) {
+    return queueUnlessClosed(() => {
+      if (getHistoryStart(groupKey) === previousStart) {
+        index.cursors[getHistoryStartKey(groupKey)] = start;
+        groupStore.replaceGroups({ [groupKey]: { ...groupStore.getGroup(groupKey) } });
+        scheduleFlush();
+      }
+    });
+  }
+
   /**
    * Stores a listener's `snapshot` and advances `cursorKeys` to `cursor` in one step.
    * With `replacedFilters`, it also removes the matching documents that the server no longer lists.
+   * `history` is `{ groupKey, limit }` for a listener of mode `history`.
    */
-  function storeSnapshot({ collection, snapshot, replacedFilters, cursorKeys, cursor, isCurrent }) {
+  function storeSnapshot({
+    collection,
+    snapshot,
+    replacedFilters,
+    history,
+    cursorKeys,
+    cursor,
+    isCurrent,
+  }) {
     const records = snapshot.documents.map(document => ({ collection, document }));
     return queueUnlessClosed(async () => {
       await groupStore.loadGroups(records.map(getRecordGroupKey));
       if (!isCurrent()) {
         return;
+      }
+      if (history) {
+        restartHistory(history, snapshot, cursorKeys[0]);
       }
       cursorKeys.forEach(cursorKey => {
         index.cursors[cursorKey] = Math.max(index.cursors[cursorKey] ?? 0, cursor);
@@ -158,6 +197,8 @@ export function createDocumentCache({ store, storage, scope, logError }) {
   return {
     open: () => queueUnlessClosed(groupStore.loadIndex),
     getCursor: cursorKey => index.cursors[cursorKey],
+    getHistoryStart,
+    extendHistory,
     isQueryLoaded,
     loadQuery,
     storeRecords,

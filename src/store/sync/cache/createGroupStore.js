@@ -4,6 +4,7 @@ import { parseGroupKey } from '../groups';
 import { selectServerGroup } from '../selectors';
 import { createCacheStorage } from './createCacheStorage';
 import { removeExpiredCursors, removeGroupCursors } from './cursors';
+import { getHistoryStartKey, getRestoredStart, isHistoryGroup, trimHistory } from './history';
 
 export const MAX_CACHE_LENGTH = 18000000;
 
@@ -46,6 +47,18 @@ export function createGroupStore({ store, storage, scope }) {
     groupKeys.forEach(groupKey => dirtyKeys.add(groupKey));
   }
 
+  function restoreHistoryStart(groupKey, storedDocuments) {
+    const startKey = getHistoryStartKey(groupKey);
+    if (startKey in index.cursors) {
+      index.cursors[startKey] = getRestoredStart(index.cursors[startKey], storedDocuments);
+    }
+  }
+
+  function listStoredDocuments(groupKey) {
+    const documents = Object.values(getGroup(groupKey));
+    return isHistoryGroup(groupKey) ? trimHistory(documents) : documents;
+  }
+
   async function loadGroups(groupKeys) {
     const unloadedKeys = [...new Set(groupKeys)].filter(groupKey => !loadedKeys.has(groupKey));
     const storedKeys = unloadedKeys.filter(groupKey => index.groups[groupKey]);
@@ -58,6 +71,7 @@ export function createGroupStore({ store, storage, scope }) {
         if (!documentLists[keyIndex]) {
           invalidateGroups([groupKey]);
         }
+        restoreHistoryStart(groupKey, documentLists[keyIndex]);
       });
       store.dispatch(groupsReplaced(groupsByKey));
     }
@@ -66,7 +80,7 @@ export function createGroupStore({ store, storage, scope }) {
 
   async function writeDirtyGroups() {
     const documentsByGroupKey = new Map(
-      [...dirtyKeys].map(groupKey => [groupKey, Object.values(getGroup(groupKey))]),
+      [...dirtyKeys].map(groupKey => [groupKey, listStoredDocuments(groupKey)]),
     );
     index.groups = await cacheStorage.writeGroups(index, documentsByGroupKey);
     dirtyKeys.clear();

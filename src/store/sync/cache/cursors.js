@@ -1,5 +1,6 @@
 import { DAY_MS } from '@postreel/functions/domain/dates';
 import { parseGroupKey, WHOLE_COLLECTION } from '../groups';
+import { isHistoryStartKey } from './history';
 
 const CURSOR_LIFETIME_MS = 30 * DAY_MS;
 
@@ -14,12 +15,12 @@ export function getCursorKey({ collection, filters = [], orderBy, limit }, proje
   ].join('/');
 }
 
-/** Returns the cursors for which `shouldKeep({ collection, projectId, cursor })` is true. */
+/** Returns the cursors for which `shouldKeep({ collection, projectId, cursor, cursorKey })` is true. */
 export function filterCursors(cursors, shouldKeep) {
   return Object.fromEntries(
     Object.entries(cursors).filter(([cursorKey, cursor]) => {
       const [collection, projectId] = cursorKey.split('/');
-      return shouldKeep({ collection, projectId, cursor });
+      return shouldKeep({ collection, projectId, cursor, cursorKey });
     }),
   );
 }
@@ -42,5 +43,9 @@ export function removeExpiredCursors(cursors) {
     (newest, cursor) => Math.max(newest, cursor),
     0,
   );
-  return filterCursors(cursors, ({ cursor }) => cursor > newestCursor - CURSOR_LIFETIME_MS);
+  return filterCursors(
+    cursors,
+    ({ cursor, cursorKey }) =>
+      isHistoryStartKey(cursorKey) || cursor > newestCursor - CURSOR_LIFETIME_MS,
+  );
 }

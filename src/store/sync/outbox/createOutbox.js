@@ -5,9 +5,18 @@ import { getServerNow, getUtcOffsetMinutes } from '../../clock/clockSlice';
 import { createStorageRefusal } from '../../errors';
 import { getAreaPrefix } from '../../storageKeys';
 import { readValues } from '../../storedValues';
-import { entriesRemoved, entriesStored, isSilentEntry, selectEntries } from '../outboxSlice';
+import {
+  entriesRemoved,
+  entriesStored,
+  isSilentEntry,
+  selectEntries,
+  selectPendingEntries,
+} from '../outboxSlice';
+import { chooseLane, listSupersededEntries } from './lanes';
+import { hasTimeout, isTimedOut } from './messageTimeout';
 import { isRepeatedCreate, previewMutation } from './previewMutation';
 
+const ATTEMPT_RENEWAL_INTERVAL_MS = 1000;
 const DEPENDENCY_REFUSAL = new Refusal(
   'dependency_refused',
   'This depends on an earlier change that wasn’t saved.',
@@ -29,6 +38,24 @@ export function createOutbox(context) {
 
   function getNextSequence() {
     return (getEntries().at(-1)?.sequence ?? 0) + 1;
+  }
+
+  function getPendingEntries() {
+    return selectPendingEntries(store.getState());
+  }
+
+  /** `entry` as it joins the end of the queue, for the first time or on a retry. */
+  function buildPendingEntry(entry) {
+    return {
+      ...entry,
+      sequence: getNextSequence(),
+      lane: chooseLane(entry, getPendingEntries()),
+      status: 'pending',
+      attemptedAt: Date.now(),
+      uploadPercent: null,
+      failureCount: 0,
+      refusal: null,
+    };
   }
 
   async function writeEntries(entries) {
@@ -61,6 +88,27 @@ export function createOutbox(context) {
 
   async function loadEntries() {
     store.dispatch(entriesStored((await readValues(storage, prefix)).map(([, entry]) => entry)));
+    failTimedOutEntries();
+  }
+
+  /** `failed` follows from the stored `attemptedAt`, so it needs no write. Returns the pending entries. */
+  function failTimedOutEntries() {
+    const entries = getPendingEntries().filter(isTimedOut);
+    if (entries.length > 0) {
+      store.dispatch(entriesStored(entries.map(entry => ({ ...entry, status: 'failed' }))));
+    }
+    return getPendingEntries();
+  }
+
+  /** Restarts the timeout of every pending message. */
+  async function renewAttempts() {
+    const attemptedAt = Date.now();
+    const entries = getPendingEntries().filter(
+      entry => hasTimeout(entry) && attemptedAt - entry.attemptedAt >= ATTEMPT_RENEWAL_INTERVAL_MS,
+    );
+    if (entries.length > 0) {
+      await writeEntries(entries.map(entry => ({ ...entry, attemptedAt })));
+    }
   }
 
   async function addEntry(name, payload) {
@@ -76,13 +124,12 @@ export function createOutbox(context) {
     const preview = await previewMutation(context, request);
     const isRedundant = isSilentEntry(request) && preview.changes.length === 0;
     if (!isRedundant && !isRepeatedCreate(store.getState(), preview.changes)) {
-      const state = {
-        sequence: getNextSequence(),
-        status: 'pending',
-        failureCount: 0,
-        refusal: null,
-      };
-      await writeEntries([{ id: request.mutationId, ...request, ...preview, ...state }]);
+      const entry = buildPendingEntry({ id: request.mutationId, ...request, ...preview });
+      await writeEntries([entry]);
+      const supersededIds = listSupersededEntries(entry, getEntries()).map(({ id }) => id);
+      if (supersededIds.length > 0) {
+        await deleteEntries(supersededIds);
+      }
     }
     return preview;
   }
@@ -100,20 +147,19 @@ export function createOutbox(context) {
     await deleteEntries(entries.filter(isSilentEntry).map(entry => entry.id));
   }
 
-  /** Queues the refused entry and its dependents again. One that the cache refuses stays listed. */
+  /** Queues a refused or failed entry and its dependents again. One that the cache refuses is listed. */
   async function retryEntry(entryId) {
-    for (const entry of listWithDependents(entryId).filter(({ status }) => status === 'refused')) {
-      const sequence = getNextSequence();
+    for (const entry of listWithDependents(entryId).filter(({ status }) => status !== 'pending')) {
       try {
         const preview = await previewMutation(context, getEntryRequest(entry));
-        await writeEntries([
-          { ...entry, ...preview, sequence, status: 'pending', failureCount: 0, refusal: null },
-        ]);
+        await writeEntries([buildPendingEntry({ ...entry, ...preview })]);
       } catch (error) {
-        if (!(error instanceof Refusal) || entry.id === entryId) {
+        if (!(error instanceof Refusal) || (entry.id === entryId && entry.status === 'refused')) {
           throw error;
         }
-        await writeEntries([{ ...entry, sequence, refusal: error.toJSON() }]);
+        await writeEntries([
+          { ...entry, sequence: getNextSequence(), status: 'refused', refusal: error.toJSON() },
+        ]);
       }
     }
   }
@@ -136,6 +182,8 @@ export function createOutbox(context) {
     updateEntry: serializeCalls(updateEntry),
     refuseEntry: serializeCalls(refuseEntry),
     retryEntry: serializeCalls(retryEntry),
+    failTimedOutEntries: serializeCalls(failTimedOutEntries),
+    renewAttempts: serializeCalls(renewAttempts),
     deleteEntries: serializeCalls(deleteEntries),
     waitUntilIdle: serializeCalls(() => {}),
   };

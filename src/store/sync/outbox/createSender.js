@@ -1,4 +1,4 @@
-import { selectIsOnline, stallChanged } from '../syncSlice';
+import { selectIsOnline } from '../syncSlice';
 
 const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30000;
@@ -7,7 +7,10 @@ const MAX_BACKOFF_MS = 30000;
  * Calls `sendEntries(entries)` until `getEntries()` is empty, one call at a time and only while
  * online. A call that throws is repeated with exponential backoff, without limit.
  */
-export function createSender({ store }, { getEntries, sendEntries }) {
+export function createSender(
+  { store },
+  { getEntries, sendEntries, onStallChange, maxBackoffMs = MAX_BACKOFF_MS },
+) {
   let isSending = false;
   let isClosed = false;
   let backoffMs = INITIAL_BACKOFF_MS;
@@ -22,7 +25,7 @@ export function createSender({ store }, { getEntries, sendEntries }) {
       retryTimer = null;
       sendPending();
     }, backoffMs);
-    backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
+    backoffMs = Math.min(backoffMs * 2, maxBackoffMs);
   }
 
   /** Does nothing during a call or a backoff, so it can follow every change of the store. */
@@ -35,12 +38,12 @@ export function createSender({ store }, { getEntries, sendEntries }) {
       while (canSend()) {
         await sendEntries(getEntries());
         backoffMs = INITIAL_BACKOFF_MS;
-        store.dispatch(stallChanged({ isStalled: false }));
+        onStallChange?.(false);
       }
     } catch {
       if (!isClosed) {
         scheduleRetry();
-        store.dispatch(stallChanged({ isStalled: true }));
+        onStallChange?.(true);
       }
     } finally {
       isSending = false;

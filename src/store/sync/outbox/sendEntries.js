@@ -11,10 +11,15 @@ const FAILURE_REFUSAL = new Refusal(
 );
 
 /** An entry leaves the outbox only once its result is in the cache. */
-async function completeEntries({ cache, outbox }, entries, records) {
+export async function completeEntries({ cache, outbox }, entries, records) {
   await cache.storeRecords(records);
   await cache.flush();
   await outbox.deleteEntries(entries.map(entry => entry.id));
+}
+
+/** False for a network fault, and for a revoked session, whose entries wait for the user's return. */
+export function isEntryRefusal(error) {
+  return error instanceof Refusal && !['signed_out', 'offline', 'unreachable'].includes(error.code);
 }
 
 export async function sendOwnerEntry(context, entry) {
@@ -22,7 +27,7 @@ export async function sendOwnerEntry(context, entry) {
   try {
     document = await writeOwnerEntry(context, entry);
   } catch (error) {
-    if (!(error instanceof Refusal) || error.code === 'signed_out') {
+    if (!isEntryRefusal(error)) {
       throw error;
     }
     await context.outbox.refuseEntry(entry.id, error.toJSON());

@@ -76,7 +76,7 @@ export function createSubscriptions(context) {
     // A query starts from its lowest cursor, so targets without one are queried separately.
     const getQueryKey = ({ request, projectId, key }) =>
       [
-        getCursorKey(request, ''),
+        getCursorKey(request, request.mode === 'history' ? projectId : ''),
         projectId === WHOLE_COLLECTION,
         cache.getCursor(key) === undefined,
       ].join();

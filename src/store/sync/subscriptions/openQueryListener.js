@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@postreel/functions/domain/dates';
 import { getCursorKey } from '../cache/cursors';
-import { WHOLE_COLLECTION } from '../groups';
+import { getGroupKey, WHOLE_COLLECTION } from '../groups';
 import { keepListening } from './keepListening';
 
 // A server timestamp is the request's time, not the commit's, so a write can appear late.
@@ -23,7 +23,10 @@ export function openQueryListener(
   { request, projectIds, onSettled },
 ) {
   const { collection, orderBy, limit } = request;
-  const isDelta = request.mode === 'delta';
+  // A history is a delta of one project that is limited to the most recently updated documents.
+  const history =
+    request.mode === 'history' ? { groupKey: getGroupKey(collection, projectIds[0]), limit } : null;
+  const isDelta = request.mode !== 'snapshot';
   const filters = getRequestFilters(request, projectIds);
   const cursorKeys = projectIds.map(projectId => getCursorKey(request, projectId));
   let isOpen = true;
@@ -45,6 +48,7 @@ export function openQueryListener(
         collection,
         snapshot,
         replacedFilters,
+        history,
         cursorKeys,
         cursor,
         isCurrent: () => isOpen,
