@@ -1,1 +1,3 @@
-export const profileRoutes = [];
+import { SecurityScreen } from './SecurityScreen';
+
+export const profileRoutes = [{ name: 'Security', path: 'security', component: SecurityScreen }];

@@ -8,6 +8,7 @@ import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { Notice } from '../../components/Notice';
 import { selectSessionNotice } from '../../store/session/sessionSlice';
 import { runIdentityCommand, signOut } from '../../store/session/thunks';
+import { useAccountActions } from '../profile/useAccountActions';
 import { CreateStudioStep } from './CreateStudioStep';
 import { OnboardingLayout } from './OnboardingLayout';
 
@@ -16,6 +17,7 @@ const schema = z.object({ code: inviteCodeSchema });
 export const JoinStudioScreen = ({ inviteCode }) => {
   const dispatch = useDispatch();
   const hasLeft = useSelector(selectSessionNotice) === 'left_organization';
+  const { requestDeletion } = useAccountActions();
   const [isCreating, setIsCreating] = useState(false);
   const form = useValidatedForm({
     schema,
@@ -44,6 +46,7 @@ export const JoinStudioScreen = ({ inviteCode }) => {
         <>
           <Button variant="secondary" label="Create a studio" onPress={() => setIsCreating(true)} />
           <Button variant="link" label="Sign out" onPress={() => dispatch(signOut())} />
+          <Button variant="link" label="Delete my account" onPress={requestDeletion} />
         </>
       }
     >

@@ -8,6 +8,7 @@ import {
   identityReceived,
   selectSessionId,
   selectUid,
+  sessionRevoked,
   sessionStarted,
   signedOut,
 } from './sessionSlice';
@@ -56,15 +57,27 @@ export function runSignOutCommand(name) {
   };
 }
 
+/** Signing out must work offline. The session then stays listed until another device ends it. */
+function endSession() {
+  return dispatch =>
+    dispatch(runCommand('endSession', {}, { timeoutMs: END_SESSION_TIMEOUT_MS })).catch(() => {});
+}
+
 /** Signs out and removes the user's data from the phone, unsent changes included. */
 export function signOut() {
   return async (dispatch, getState) => {
     const uid = selectUid(getState());
-    // Signing out must work offline. The session then stays listed until another device ends it.
-    await dispatch(runCommand('endSession', {}, { timeoutMs: END_SESSION_TIMEOUT_MS })).catch(
-      () => {},
-    );
+    await dispatch(endSession());
     await dispatch(clearUserData(uid));
+  };
+}
+
+/** Signs out as a revocation does: the outbox stays for the user's next sign-in. */
+export function revokeOwnSession() {
+  return async (dispatch, getState) => {
+    const sessionId = selectSessionId(getState());
+    await dispatch(endSession());
+    dispatch(sessionRevoked({ sessionId }));
   };
 }
 

@@ -1,3 +1,9 @@
 export function createProfileServices() {
-  return {};
+  return {
+    appLock: {
+      hasPasscode: jest.fn(async () => true),
+      enable: jest.fn(),
+      authenticate: jest.fn(async () => true),
+    },
+  };
 }

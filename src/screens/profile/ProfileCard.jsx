@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { ROLE_LABELS } from '@postreel/functions/domain/labels';
+import { displayNameSchema } from '@postreel/functions/domain/members/schemas';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Pill } from '../../components/Pill';
+import { ActionSheet } from '../../components/sheets/ActionSheet';
+import { Text } from '../../components/Text';
+import { selectMember } from '../../store/members/selectors';
+import { selectAccount } from '../../store/session/sessionSlice';
+import { runIdentityCommand } from '../../store/session/thunks';
+import { RenameSheet } from './RenameSheet';
+
+export const ProfileCard = () => {
+  const dispatch = useDispatch();
+  const member = useSelector(selectMember);
+  const email = useSelector(selectAccount)?.email;
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const actions = [{ label: 'Change name', icon: 'badge', onPress: () => setOpenSheet('name') }];
+
+  return (
+    <Card className="flex-row items-center gap-3.5 py-4 pl-4 pr-1">
+      <Avatar uid={member.uid} size={64} />
+      <View className="flex-1 items-start gap-1">
+        <Text variant="title" numberOfLines={2}>
+          {member.displayName}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1} className="self-stretch">
+          {email}
+        </Text>
+        <Pill label={ROLE_LABELS[member.role]} tone="info" />
+      </View>
+      <IconButton
+        icon="edit"
+        color="muted"
+        label="Edit profile"
+        onPress={() => setOpenSheet('actions')}
+      />
+      {openSheet === 'actions' && (
+        <ActionSheet title="Edit profile" actions={actions} onClose={closeSheet} />
+      )}
+      {openSheet === 'name' && (
+        <RenameSheet
+          title="Your name"
+          name={member.displayName}
+          nameSchema={displayNameSchema}
+          onRename={displayName => dispatch(runIdentityCommand('setDisplayName', { displayName }))}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+};
