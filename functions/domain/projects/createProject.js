@@ -4,6 +4,7 @@ import { assertCoordinator, NO_PROJECT } from '../permissions.js';
 import { Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import { buildAccessGrant } from './access.js';
+import { buildInitialProgress, buildProgressCreates } from './progressRecords.js';
 import { projectFieldsSchema } from './schemas.js';
 
 export function assertDateOrder({ startDate, deliveryDate }) {
@@ -14,18 +15,22 @@ export function assertDateOrder({ startDate, deliveryDate }) {
   }
 }
 
-/** `departments` is a list of `{ department, leadUid }`. Ids are `<idPrefix>-<index>`. */
-export function buildProgressCreates({ projectId, nodeId, idPrefix, departments }) {
-  return departments.map(({ department, leadUid = null }, index) =>
-    buildCreate('departmentProgress', {
-      id: `${idPrefix}-${index}`,
-      projectId,
-      nodeId,
-      department,
-      percent: 0,
-      leadUid,
-    }),
-  );
+export function describeProjectFields({
+  name,
+  kind,
+  client,
+  startDate,
+  deliveryDate,
+  departments,
+}) {
+  return {
+    Name: name,
+    Kind: kind,
+    Client: client,
+    Start: startDate,
+    Delivery: deliveryDate,
+    Departments: departments?.join(', '),
+  };
 }
 
 export const createProject = {
@@ -33,17 +38,7 @@ export const createProject = {
     projectId: idSchema.refine(id => id !== NO_PROJECT),
     ...projectFieldsSchema.shape,
   }),
-  describe: ({ name, kind, client, startDate, deliveryDate, departments }) => ({
-    title: 'New project',
-    fields: {
-      Name: name,
-      Kind: kind,
-      Client: client,
-      Start: startDate,
-      Delivery: deliveryDate,
-      Departments: departments.join(', '),
-    },
-  }),
+  describe: payload => ({ title: 'New project', fields: describeProjectFields(payload) }),
   async getResult({ payload, member }) {
     assertCoordinator(member);
     assertDateOrder(payload);
@@ -57,12 +52,12 @@ export const createProject = {
           memberIds: [member.uid],
           percent: 0,
           leadUids: [],
+          archivedPercent: null,
         }),
         ...buildProgressCreates({
           projectId,
           nodeId: projectId,
-          idPrefix: projectId,
-          departments: departments.map(department => ({ department })),
+          departments: buildInitialProgress(departments),
         }),
         ...buildAccessGrant(member, projectId),
       ],

@@ -1,3 +1,11 @@
+export { changeDepartments } from './changeDepartments.js';
+export { createNodes } from './createNodes.js';
 export { createProject } from './createProject.js';
+export { deleteNode } from './deleteNode.js';
 export { openProject } from './openProject.js';
 export { setDepartmentPercent } from './setDepartmentPercent.js';
+export { archiveProject, restoreProject, setProjectStatus } from './status.js';
+export { addTeamMembers, removeTeamMember } from './team.js';
+export { renameDepartment, setDepartmentLead } from './updateDepartment.js';
+export { updateNode } from './updateNode.js';
+export { updateProject } from './updateProject.js';

@@ -4,6 +4,7 @@ import {
   createTextSchema,
   dateSchema,
   hasUniqueNames,
+  idSchema,
 } from '../schemas.js';
 
 export const PROJECT_KINDS = ['Film', 'Series', 'TVC', 'Animation'];
@@ -42,3 +43,15 @@ export const percentSchema = z
   .int('Enter a whole number from 0 to 100')
   .min(0, 'Enter a whole number from 0 to 100')
   .max(100, 'Enter a whole number from 0 to 100');
+
+export const NODE_TYPES = ['branch', 'episode'];
+export const MAX_NODE_BATCH_SIZE = 100;
+
+/** Where the progress of a project or branch goes when it gets its first nodes. */
+export const PROGRESS_DESTINATIONS = ['main_branch', 'first_node', 'discard'];
+
+export const newNodeSchema = z.strictObject({
+  nodeId: idSchema,
+  ...nodeFieldsSchema.shape,
+  departments: departmentsSchema.optional(),
+});

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { buildUpdate } from '../changes.js';
 import { canCoordinate } from '../permissions.js';
-import { createForbiddenRefusal } from '../Refusal.js';
+import { createForbiddenRefusal, Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import { loadActiveProject, loadNode } from './access.js';
-import { summarizeProgress } from './progress.js';
+import { lockNodes } from './nodes.js';
+import { buildSummaryUpdate, listProgress } from './progressRecords.js';
 import { percentSchema } from './schemas.js';
 
 export function canSetPercent(member, progress) {
@@ -28,17 +29,19 @@ export const setDepartmentPercent = {
     const { nodeId, department } = progress;
     await reader.acquireLock(`progress-${nodeId}`);
     const node = await loadNode(reader, project, nodeId);
-    const nodeProgress = await reader.listDocuments('departmentProgress', [
-      ['projectId', '==', projectId],
-      ['nodeId', '==', nodeId],
-    ]);
-    const summary = summarizeProgress(
-      nodeProgress.map(record => (record.id === progressId ? { ...record, percent } : record)),
+    if (!node && (await lockNodes(reader, projectId)).length > 0) {
+      throw new Refusal(
+        'progress_moved',
+        'This project now tracks progress in its episodes and branches. Set it there.',
+      );
+    }
+    const nodeProgress = (await listProgress(reader, projectId, nodeId)).map(record =>
+      record.id === progressId ? { ...record, percent } : record,
     );
     return {
       changes: [
         buildUpdate('departmentProgress', progress, { percent }),
-        node ? buildUpdate('nodes', node, summary) : buildUpdate('projects', project, summary),
+        buildSummaryUpdate(node ?? project, nodeProgress),
       ],
       activity: {
         projectId,

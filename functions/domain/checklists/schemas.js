@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { createTextSchema } from '../schemas.js';
+
+export const MAX_CHECKLIST_SIZE = 100;
+export const CHECKLIST_SIZE_MESSAGE = `A checklist holds at most ${MAX_CHECKLIST_SIZE} items`;
+
+export const checklistTextSchema = createTextSchema(200, 'Enter what to check');
+
+export const checklistTextsSchema = z
+  .array(checklistTextSchema)
+  .max(MAX_CHECKLIST_SIZE, CHECKLIST_SIZE_MESSAGE);

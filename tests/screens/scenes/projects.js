@@ -1,0 +1,3 @@
+export const scenes = [
+  { name: 'detail', path: '/projects/monsoon-tapes', readyText: 'Checklists' },
+];
