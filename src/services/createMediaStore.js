@@ -1,4 +1,5 @@
 import { buildUploadHeaders } from '@postreel/functions/domain/media/uploads';
+import { createCommandRunner } from './createCommandRunner';
 
 const STATUS_OK = 200;
 const STATUS_ALREADY_STORED = 412;
@@ -6,10 +7,7 @@ const STATUS_ALREADY_STORED = 412;
 /** The app's MediaStore. The server checks access to each key and answers with a signed URL. */
 export function createMediaStore({ backend, files }) {
   const downloadsByKey = new Map();
-
-  async function runCommand(name, payload) {
-    return (await backend.callFunction('runCommand', { name, payload })).result;
-  }
+  const runCommand = createCommandRunner(backend);
 
   async function getUrl(key) {
     return (await runCommand('getMediaDownloadUrl', { key })).url;

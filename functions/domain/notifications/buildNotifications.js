@@ -20,6 +20,7 @@ export function buildNotifications(
         targetId,
         actorUid: member.uid,
         isRead: false,
+        isMailed: false,
       }),
     );
 }

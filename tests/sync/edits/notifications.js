@@ -1,0 +1,6 @@
+export const edits = {
+  markNotificationsRead: ({ pickDocument }) => {
+    const { id, projectId } = pickDocument('notifications');
+    return { notifications: [{ id, projectId }] };
+  },
+};
