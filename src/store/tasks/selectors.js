@@ -1,20 +1,54 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { isTaskDue } from '@postreel/functions/domain/tasks/rules';
+import {
+  canSetTaskStatus,
+  isTaskDue,
+  isTaskOpen,
+  isTaskOverdue,
+} from '@postreel/functions/domain/tasks/rules';
+import { groupBy, sortBy } from '../../utils/arrays';
 import { selectToday } from '../clock/clockSlice';
-import { selectActiveDocuments } from '../projects/selectors';
+import { selectMember } from '../members/selectors';
+import { selectActiveDocuments, selectProject } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
+import { selectDocument } from '../sync/selectors';
 
-export const selectActiveTasks = state => selectActiveDocuments(state, 'tasks');
+const selectActiveTasks = state => selectActiveDocuments(state, 'tasks');
 
-export const selectMyTasks = createSelector(
-  [selectActiveTasks, selectUid],
+export const selectAssigneeTasks = createSelector(
+  [selectActiveTasks, (state, uid) => uid],
   (tasks, uid) => tasks.filter(task => task.assigneeUid === uid),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
+
+export const selectMyTasks = state => selectAssigneeTasks(state, selectUid(state));
 
 /** The user's open tasks that are due today or overdue. */
 export const selectMyDueTaskCount = createSelector(
   [selectMyTasks, selectToday],
   (tasks, today) => tasks.filter(task => isTaskDue(task, today)).length,
 );
+
+/** `{ id, openCount, overdueCount }` for each value of `field` among open tasks, most overdue first. */
+export const selectWorkloads = createSelector(
+  [selectActiveTasks, selectToday, (state, field) => field],
+  (tasks, today, field) => {
+    const workloads = [...groupBy(tasks.filter(isTaskOpen), task => task[field])].map(
+      ([id, openTasks]) => ({
+        id,
+        openCount: openTasks.length,
+        overdueCount: openTasks.filter(task => isTaskOverdue(task, today)).length,
+      }),
+    );
+    const byOpenCount = sortBy(workloads, workload => workload.openCount, 'desc');
+    return sortBy(byOpenCount, workload => workload.overdueCount, 'desc');
+  },
+);
+
+/** Null for a task that belongs to the whole project. */
+export const selectTaskNode = (state, { nodeId, projectId }) =>
+  selectDocument(state, 'nodes', nodeId, projectId);
+
+export const selectCanSetTaskStatus = (state, task) =>
+  canSetTaskStatus(selectMember(state), task) &&
+  selectProject(state, task.projectId)?.status !== 'archived';

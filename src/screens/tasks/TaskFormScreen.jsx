@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { createId } from '@postreel/functions/domain/ids';
+import { idSchema } from '@postreel/functions/domain/schemas';
+import { taskFieldsSchema } from '@postreel/functions/domain/tasks/schemas';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { showToast } from '../../components/toasts';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { selectRefusedEntries } from '../../store/sync/outboxSlice';
+import { selectDocument } from '../../store/sync/selectors';
+import { discardEntry, submitMutation } from '../../store/sync/thunks';
+import { TaskFields } from './TaskFields';
+import { useProjectTaskStatus } from './useProjectTaskStatus';
+
+// The form holds null for "no episode", which a task stores as its project's id.
+const formSchema = taskFieldsSchema.extend({ projectId: idSchema, nodeId: idSchema.nullable() });
+
+function getDefaultValues({ projectId, nodeId, title, assigneeUid, dueDate, priority }) {
+  return {
+    title: title ?? '',
+    projectId: projectId ?? null,
+    nodeId: nodeId && nodeId !== projectId ? nodeId : null,
+    assigneeUid: assigneeUid ?? null,
+    dueDate: dueDate ?? null,
+    priority: priority ?? 'normal',
+  };
+}
+
+const NewTaskForm = ({ navigation, projectId, initialValues, refusedEntryId }) => {
+  const dispatch = useDispatch();
+  const refusedEntry = useSelector(selectRefusedEntries).find(({ id }) => id === refusedEntryId);
+  const [taskId] = useState(createId);
+  const [draft] = useState(refusedEntry?.payload ?? { projectId, ...initialValues });
+  const source = draft.source ?? null;
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: getDefaultValues(draft),
+    onSubmit: async values => {
+      const nodeId = values.nodeId ?? values.projectId;
+      await dispatch(submitMutation('createTask', { ...values, taskId, nodeId, source }));
+      if (refusedEntry) {
+        await dispatch(discardEntry(refusedEntry.id));
+      }
+      navigation.goBack();
+      showToast('Task assigned');
+    },
+  });
+  return (
+    <FormScreen form={form} title="New task" submitLabel="Create task">
+      <TaskFields canChangeProject={source === null} />
+    </FormScreen>
+  );
+};
+
+const EditTaskForm = ({ navigation, task }) => {
+  const dispatch = useDispatch();
+  const { id: taskId, projectId } = task;
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: getDefaultValues(task),
+    onSubmit: async (values, changedFields) => {
+      const fields = {
+        ...changedFields,
+        ...(changedFields.nodeId === null && { nodeId: projectId }),
+      };
+      if (Object.keys(fields).length > 0) {
+        await dispatch(submitMutation('updateTask', { projectId, taskId, fields }));
+      }
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title="Edit task" submitLabel="Save">
+      <TaskFields canChangeProject={false} />
+    </FormScreen>
+  );
+};
+
+export const TaskFormScreen = ({ navigation, route: { params = {} } }) => {
+  const { projectId, taskId } = params;
+  const status = useProjectTaskStatus(projectId);
+  const task = useSelector(state => selectDocument(state, 'tasks', taskId, projectId));
+  if (!taskId) {
+    return <NewTaskForm navigation={navigation} {...params} />;
+  }
+  return task ? (
+    <EditTaskForm navigation={navigation} task={task} />
+  ) : (
+    <UnavailableScreen status={status} />
+  );
+};
