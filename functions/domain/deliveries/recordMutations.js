@@ -35,11 +35,7 @@ export const createDelivery = {
 
 export const updateDelivery = {
   schema: z.strictObject({ ...deliveryKeyShape, fields: deliveryFieldsSchema.partial() }),
-  describe: ({ fields }) => ({
-    title: 'Edited delivery',
-    fields: describeDeliveryFields(fields),
-    editRouteName: 'DeliveryForm',
-  }),
+  describe: ({ fields }) => ({ title: 'Edited delivery', fields: describeDeliveryFields(fields) }),
   async getResult(context) {
     const { fields } = context.payload;
     const { project, delivery } = await loadManagedDelivery(context);

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { deliveryFieldsSchema } from '@postreel/functions/domain/deliveries/schemas';
+import { createId } from '@postreel/functions/domain/ids';
+import { idSchema } from '@postreel/functions/domain/schemas';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { showToast } from '../../components/toasts';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
+import { useDelivery } from '../../store/deliveries/useDelivery';
+import { selectRefusedEntries } from '../../store/sync/outboxSlice';
+import { discardEntry, submitMutation } from '../../store/sync/thunks';
+import { DeliveryFields } from './DeliveryFields';
+
+// `strip` drops the fields of a record or a refused payload that the form does not edit.
+const formSchema = deliveryFieldsSchema.extend({ projectId: idSchema }).strip();
+
+const EMPTY_VALUES = {
+  title: '',
+  format: '',
+  recipientType: 'client',
+  dueTime: null,
+  assigneeUid: null,
+  link: '',
+};
+
+const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, refusedEntry }) => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const [deliveryId] = useState(() => refusedEntry?.payload.deliveryId ?? createId());
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: {
+      ...EMPTY_VALUES,
+      ...selectDeliveryDefaults(store.getState(), projectId, nodeId),
+      projectId,
+      ...refusedEntry?.payload,
+    },
+    onSubmit: async values => {
+      await dispatch(submitMutation('createDelivery', { ...values, deliveryId }));
+      if (refusedEntry) {
+        await dispatch(discardEntry(refusedEntry.id));
+      }
+      showToast('Delivery added');
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title="New delivery" submitLabel="Add delivery">
+      <DeliveryFields hasProjectField={!projectId} />
+    </FormScreen>
+  );
+};
+
+const EditDeliveryForm = ({ navigation, delivery }) => {
+  const dispatch = useDispatch();
+  const key = { projectId: delivery.projectId, deliveryId: delivery.id };
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: delivery,
+    onSubmit: async (values, fields) => {
+      if (Object.keys(fields).length > 0) {
+        await dispatch(submitMutation('updateDelivery', { ...key, fields }));
+      }
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title="Edit delivery" submitLabel="Save">
+      <DeliveryFields />
+    </FormScreen>
+  );
+};
+
+export const DeliveryFormScreen = ({ route: { params = {} }, navigation }) => {
+  const { delivery, status } = useDelivery(params);
+  const refusedEntry = useSelector(selectRefusedEntries).find(
+    ({ id }) => id === params.refusedEntryId,
+  );
+  if (!params.deliveryId) {
+    return <NewDeliveryForm navigation={navigation} params={params} refusedEntry={refusedEntry} />;
+  }
+  return delivery ? (
+    <EditDeliveryForm navigation={navigation} delivery={delivery} />
+  ) : (
+    <UnavailableScreen status={status} />
+  );
+};

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+import {
+  assignQcNoteIds,
+  formatQcNotes,
+  parseQcNotes,
+} from '@postreel/functions/domain/deliveries/qcNotes';
+import { MAX_QC_NOTE_COUNT, rejectionSchema } from '@postreel/functions/domain/deliveries/schemas';
+import { formatCount } from '@postreel/functions/domain/format';
+import { createId } from '@postreel/functions/domain/ids';
+import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { RowGroup } from '../../components/RowGroup';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useDelivery } from '../../store/deliveries/useDelivery';
+import { submitMutation } from '../../store/sync/thunks';
+import { formatDeliveryTitle } from './deliveryText';
+import { QcNoteText } from './RejectionBox';
+
+// The pasted text becomes notes on submit, and the mutation's refusal then shows under the field.
+const formSchema = rejectionSchema.extend({ qcNotes: z.string() });
+
+const NotesPreview = () => {
+  const notes = parseQcNotes(useWatch({ name: 'qcNotes' }));
+  return (
+    notes.length > 0 && (
+      <Field label={formatCount(notes.length, 'note')}>
+        <RowGroup>
+          {notes.slice(0, MAX_QC_NOTE_COUNT).map((note, index) => (
+            <QcNoteText key={index} note={note} className="py-2.5" />
+          ))}
+        </RowGroup>
+      </Field>
+    )
+  );
+};
+
+const RejectionForm = ({ delivery, navigation }) => {
+  const dispatch = useDispatch();
+  const [isEditing] = useState(delivery.status === 'rejected');
+  const previousNotes = isEditing ? delivery.qcNotes : [];
+  const key = { projectId: delivery.projectId, deliveryId: delivery.id };
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: { reason: delivery.rejectionReason, qcNotes: formatQcNotes(previousNotes) },
+    onSubmit: async values => {
+      const qcNotes = assignQcNoteIds(parseQcNotes(values.qcNotes), previousNotes, createId);
+      const rejection = { reason: values.reason, qcNotes };
+      const transition = { status: 'rejected', ...rejection };
+      await dispatch(
+        isEditing
+          ? submitMutation('updateRejection', { ...key, ...rejection })
+          : submitMutation('setDeliveryStatus', { ...key, transition }),
+      );
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={`Rejection of ${formatDeliveryTitle(delivery)}`}
+      submitLabel={isEditing ? 'Save' : 'Mark as rejected'}
+    >
+      <TextField name="reason" label="Reason" placeholder="Failed platform QC" />
+      <TextField
+        name="qcNotes"
+        label="QC notes"
+        isOptional
+        multiline
+        placeholder="00:12:41:08 Audio drop-out, left surround"
+        hint="Paste them as you got them. Each line becomes a note that you can turn into a task."
+      />
+      <NotesPreview />
+    </FormScreen>
+  );
+};
+
+export const RejectionScreen = ({ route, navigation }) => {
+  const { delivery, status } = useDelivery(route.params);
+  return delivery ? (
+    <RejectionForm delivery={delivery} navigation={navigation} />
+  ) : (
+    <UnavailableScreen status={status} />
+  );
+};
