@@ -1,7 +1,12 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatCount } from '@postreel/functions/domain/format';
+import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { selectUnreadConversationCount } from '../store/chat/selectors';
+import { selectMyDueTaskCount } from '../store/tasks/selectors';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -11,34 +16,54 @@ const TAB_ICONS = {
   Profile: 'person',
 };
 
+const TAB_BADGES = {
+  Home: { selectCount: selectUnreadConversationCount, noun: 'unread chat' },
+  Tasks: { selectCount: selectMyDueTaskCount, noun: 'due task' },
+};
+
+const Tab = ({ name, isSelected, onPress }) => {
+  const badge = TAB_BADGES[name];
+  const badgeCount = useSelector(state => badge?.selectCount(state) ?? 0);
+  const color = isSelected ? 'primary' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={badgeCount > 0 ? `${name}, ${formatCount(badgeCount, badge.noun)}` : name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5"
+    >
+      <Icon name={TAB_ICONS[name]} color={color} />
+      <Text
+        variant={isSelected ? 'tag' : 'small'}
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+      >
+        {name}
+      </Text>
+      {badgeCount > 0 && (
+        <View className="absolute left-1/2 top-1 ml-1.5">
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
 export const TabBar = ({ state, navigation, insets }) => (
   <View
     role="tablist"
     className="flex-row border-t border-border bg-surface"
     style={{ paddingBottom: insets.bottom }}
   >
-    {state.routes.map(({ key, name }, index) => {
-      const color = index === state.index ? 'primary' : 'muted';
-      return (
-        <Touchable
-          key={key}
-          role="tab"
-          label={name}
-          aria-selected={index === state.index}
-          onPress={() => navigation.navigate(name)}
-          className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5"
-        >
-          <Icon name={TAB_ICONS[name]} color={color} />
-          <Text
-            variant={index === state.index ? 'tag' : 'small'}
-            color={color}
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={1}
-          >
-            {name}
-          </Text>
-        </Touchable>
-      );
-    })}
+    {state.routes.map(({ key, name }, index) => (
+      <Tab
+        key={key}
+        name={name}
+        isSelected={index === state.index}
+        onPress={() => navigation.navigate(name)}
+      />
+    ))}
   </View>
 );

@@ -1,1 +1,5 @@
-export const chatRoutes = [];
+import { ConversationsScreen } from './ConversationsScreen';
+
+export const chatRoutes = [
+  { name: 'Conversations', path: 'chats', component: ConversationsScreen },
+];

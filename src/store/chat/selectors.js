@@ -5,7 +5,7 @@ import {
 } from '@postreel/functions/domain/chat/conversations';
 import { getReceiptId } from '@postreel/functions/domain/chat/receipts';
 import { sortBy } from '../../utils/arrays';
-import { selectActiveMembers } from '../members/selectors';
+import { selectActiveMembers, selectMemberName } from '../members/selectors';
 import { selectActiveProjects, selectProject } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
 import { selectDocument, selectGroup } from '../sync/selectors';
@@ -16,6 +16,9 @@ const selectReceiptsById = state => selectGroup(state, 'receipts');
 /** The `createdAt` of the last message that the user has read in a project, or 0. */
 export const selectReadAt = (state, projectId) =>
   selectDocument(state, 'receipts', getReceiptId(selectUid(state), projectId))?.readAt ?? 0;
+
+export const selectSenderName = (state, uid) =>
+  uid === selectUid(state) ? 'You' : selectMemberName(state, uid);
 
 /** The members whom the user can mention in a project. */
 export const selectMentionableMembers = createSelector(

@@ -124,7 +124,6 @@ export function createDocumentCache({ store, storage, scope, logError }) {
     return queueUnlessClosed(() => {
       if (getHistoryStart(groupKey) === previousStart) {
         index.cursors[getHistoryStartKey(groupKey)] = start;
-        groupStore.replaceGroups({ [groupKey]: { ...groupStore.getGroup(groupKey) } });
         scheduleFlush();
       }
     });
