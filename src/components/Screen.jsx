@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { HeaderSurface } from './SharedView';
 import { SyncBanner } from './SyncBanner';
 import { Text } from './Text';
 
@@ -37,6 +38,7 @@ export const Screen = ({
   const navigation = useNavigation();
   const header = (
     <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+      <HeaderSurface />
       <IconButton icon={backIcon} label="Back" onPress={navigation.goBack} />
       <View className="flex-1">
         {titleContent ??

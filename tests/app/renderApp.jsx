@@ -6,9 +6,12 @@ import { createMediaServices } from './services/createMediaServices';
 import { createNotificationServices } from './services/createNotificationServices';
 import { createProfileServices } from './services/createProfileServices';
 
-/** Renders the whole app for `user` of a memory server, at the `postreel://` route `path`. */
-export function renderApp(server, user, { path = '', commands, services } = {}) {
-  const phone = createMemoryPhone(server, user, { commands });
+/** Renders the whole app for `user` of a memory server, at the `postreel://` route `path`. Passing an earlier call's `phone` launches it again. */
+export function renderApp(
+  server,
+  user,
+  { path = '', commands, services, phone = createMemoryPhone(server, user, { commands }) } = {},
+) {
   Linking.getInitialURL.mockResolvedValue(`postreel://${path}`);
   const allServices = {
     ...phone.createServices(),

@@ -42,7 +42,7 @@ export const pastedAddressesSchema = z
   .max(20000, `Invite at most ${MAX_INVITE_ADDRESS_COUNT} people at a time`)
   .transform((text, context) => {
     const entries = text
-      .replace(/(?:"[^"]*"\s*|[^<>,;\n@"]{0,80})<([^<>]*)>/g, ' $1 ')
+      .replace(/(?<=^|[\s,;])(?:"[^"]*"\s*|[^<>,;\n@"]{0,80})<([^<>]*)>/g, ' $1 ')
       .split(/[\s,;]+/)
       .filter(Boolean);
     const invalidEntry = entries.find(entry => !emailSchema.safeParse(entry).success);

@@ -10,6 +10,7 @@ import { runOrganizationTransaction } from '../mutations/runOrganizationTransact
 import { writeChanges } from '../mutations/writeChanges.js';
 import { updateAccount } from '../signIn/sessions.js';
 import { buildAdminActivity } from './buildAdminActivity.js';
+import { buildForcedTimerStop } from './buildForcedTimerStop.js';
 import { buildUnusedInvitesQuery } from './invites.js';
 
 /**
@@ -34,6 +35,7 @@ export function endMembership({ orgId, uid, actorUid }) {
     const records = await writeChanges(source, [
       buildUpdate('members', member, { status: 'removed' }),
       ...(await buildTeamRemovals(reader, { uid, role: 'member', projectIds: [] })),
+      ...(await buildForcedTimerStop(source, uid)),
       buildAdminActivity({ action: 'endMembership', actorUid, summary, details: { uid } }),
     ]);
     staleInvites.forEach(invite => transaction.delete(invite.ref));

@@ -7,12 +7,13 @@ import {
   loadActiveMember,
 } from '../../domain/members/membership.js';
 import { accessSchema, organizationNameSchema } from '../../domain/members/schemas.js';
-import { isAdmin } from '../../domain/permissions.js';
+import { hasSection, isAdmin } from '../../domain/permissions.js';
 import { idSchema } from '../../domain/schemas.js';
 import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
 import { writeChanges } from '../mutations/writeChanges.js';
 import { assertProjectsExist } from './assertProjectsExist.js';
 import { buildAdminActivity } from './buildAdminActivity.js';
+import { buildForcedTimerStop } from './buildForcedTimerStop.js';
 import { endMembership } from './endMembership.js';
 
 export const updateMember = {
@@ -36,6 +37,7 @@ export const updateMember = {
       return writeChanges(source, [
         buildUpdate('members', member, access),
         ...(await buildTeamRemovals(reader, member)),
+        ...(hasSection(member, 'work_hours') ? [] : await buildForcedTimerStop(source, uid)),
         buildAdminActivity({
           action: 'updateMember',
           actorUid: caller.uid,

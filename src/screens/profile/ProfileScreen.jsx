@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsAdmin, selectOrganization } from '../../store/members/selectors';
 import { runRecordCommand } from '../../store/session/thunks';
+import { MailDigestRow } from '../notifications/MailDigestRow';
 import { ProfileCard } from './ProfileCard';
 import { RenameSheet } from './RenameSheet';
 import { useAccountActions } from './useAccountActions';
@@ -56,6 +57,7 @@ export const ProfileScreen = ({ navigation }) => {
         </RowGroup>
         <SectionHeader title="Account" />
         <RowGroup>
+          <MailDigestRow />
           <Row
             title="Security"
             subtitle="App lock and devices"

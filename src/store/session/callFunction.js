@@ -23,16 +23,24 @@ export function callFunction(name, data, options) {
   };
 }
 
-/** Runs a server command, which needs a connection. Always rejects with a Refusal. */
-export function runCommand(name, payload = {}, { timeoutMs } = {}) {
+/** Runs `sendRequest`, which needs a connection. Always rejects with a Refusal. */
+export function runOnline(sendRequest) {
   return async (dispatch, getState) => {
     if (!selectIsOnline(getState())) {
       throw createOfflineRefusal();
     }
     try {
-      return await dispatch(callFunction('runCommand', { name, payload }, { timeoutMs }));
+      return await sendRequest();
     } catch (error) {
       throw error instanceof Refusal ? error : createUnreachableRefusal();
     }
   };
+}
+
+/** Runs a server command. Always rejects with a Refusal. */
+export function runCommand(name, payload = {}, { timeoutMs } = {}) {
+  return dispatch =>
+    dispatch(
+      runOnline(() => dispatch(callFunction('runCommand', { name, payload }, { timeoutMs }))),
+    );
 }
