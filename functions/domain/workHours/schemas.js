@@ -25,8 +25,9 @@ export const hoursFieldsSchema = z.strictObject({
 
 export const timerFieldsSchema = z.strictObject({ projectId: idSchema, note: noteSchema });
 
-/** As `hoursFieldsSchema`, with the project, and with `minutes` as the text that the user typed. */
+/** As `hoursFieldsSchema`, with the person and project, and `minutes` as typed text. */
 export const hoursFormSchema = hoursFieldsSchema.extend({
+  uid: idSchema,
   projectId: idSchema,
   minutes: z
     .string()
@@ -34,3 +35,7 @@ export const hoursFormSchema = hoursFieldsSchema.extend({
     .pipe(z.number('Enter a time like 90, 1:30 or 1h 30m'))
     .pipe(minutesSchema),
 });
+
+export const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(({ from, to }) => from <= to);

@@ -1,3 +1,5 @@
+import { getWeekStart } from '../dates.js';
+
 // A running timer has `minutes: 0`, so it adds nothing to a total until it stops.
 
 export function sumMinutes(entries) {
@@ -26,13 +28,27 @@ export function listTotalsBy(entries, field) {
     .sort((left, right) => right.minutes - left.minutes);
 }
 
-/** A list of `{ id: uid, minutes, projects: [{ id: projectId, minutes }] }`, largest first. */
+/**
+ * A list of `{ id: uid, minutes, hasRunningTimer, projects: [{ id: projectId, minutes }] }`, largest
+ * first, with an item for each person who has one of `entries`.
+ */
 export function listPersonProjectTotals(entries) {
-  const totals = listTotalsBy(entries, 'uid');
-  const entriesByUid = new Map(totals.map(total => [total.id, []]));
-  entries.forEach(entry => entriesByUid.get(entry.uid)?.push(entry));
-  return totals.map(total => ({
-    ...total,
-    projects: listTotalsBy(entriesByUid.get(total.id), 'projectId'),
-  }));
+  const entriesByUid = new Map(entries.map(entry => [entry.uid, []]));
+  entries.forEach(entry => entriesByUid.get(entry.uid).push(entry));
+  return [...entriesByUid]
+    .map(([id, personEntries]) => ({
+      id,
+      minutes: sumMinutes(personEntries),
+      hasRunningTimer: personEntries.some(entry => entry.running),
+      projects: listTotalsBy(personEntries, 'projectId'),
+    }))
+    .sort((left, right) => right.minutes - left.minutes);
+}
+
+/** The mean of the finished weeks that have entries, so that leave and a part week do not lower it. */
+export function getWeeklyAverageMinutes(entries, today) {
+  const currentWeekStart = getWeekStart(today);
+  const pastEntries = entries.filter(entry => entry.date < currentWeekStart);
+  const weekCount = new Set(pastEntries.map(entry => getWeekStart(entry.date))).size;
+  return weekCount === 0 ? 0 : sumMinutes(pastEntries) / weekCount;
 }

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { sortBy } from '../../utils/arrays';
+import { selectActiveProjectIds, selectProject } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
-import { selectAllDocuments, selectDocuments } from '../sync/selectors';
+import { selectAllDocuments, selectDocument, selectDocuments } from '../sync/selectors';
 
 /** The loaded entries of one project, or of all projects without `projectId`. */
 export const selectHoursEntries = (state, projectId) =>
@@ -28,3 +29,21 @@ export const selectEntriesToReview = createSelector([selectOwnEntries], entries 
     entry => entry.date,
   ),
 );
+
+/** The project of the user's latest entry that can still take hours, or null. It is a form's default. */
+export const selectLatestProjectId = createSelector(
+  [selectOwnEntries, selectActiveProjectIds],
+  (entries, activeProjectIds) => {
+    const projectIds = new Set(activeProjectIds);
+    const activeEntries = entries.filter(entry => projectIds.has(entry.projectId));
+    return sortBy(activeEntries, entry => entry.createdAt).at(-1)?.projectId ?? null;
+  },
+);
+
+/** Users keep their own entries after they lose a project, but not its name. */
+export const selectHoursProjectName = (state, projectId) =>
+  selectProject(state, projectId)?.name ?? 'Unavailable project';
+
+/** A removed member keeps their name beside their hours. */
+export const selectHoursOwnerName = (state, uid) =>
+  selectDocument(state, 'members', uid)?.displayName ?? '';

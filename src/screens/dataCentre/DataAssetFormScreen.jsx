@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDispatch, useStore } from 'react-redux';
+import { dataAssetFormSchema } from '@postreel/functions/domain/dataCentre/schemas';
+import { formatSize } from '@postreel/functions/domain/format';
+import { createId } from '@postreel/functions/domain/ids';
+import { DATA_ASSET_STATUS_LABELS } from '@postreel/functions/domain/labels';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { NumberField } from '../../components/form/NumberField';
+import { getLabelOptions, useProjectOptions } from '../../components/form/options';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
+import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { showToast } from '../../components/toasts';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { selectDataAsset } from '../../store/dataCentre/selectors';
+import { useDataAssetsStatus } from '../../store/dataCentre/subscriptions';
+import { submitMutation } from '../../store/sync/thunks';
+
+const STATUS_OPTIONS = getLabelOptions(DATA_ASSET_STATUS_LABELS);
+
+const SizeField = () => {
+  const sizeGb = useWatch({ name: 'sizeGb' });
+  const hint = sizeGb >= 1000 ? `That’s ${formatSize(sizeGb)}.` : '1 TB is 1000 GB.';
+  return <NumberField name="sizeGb" label="Size in GB" hint={hint} inputMode="decimal" />;
+};
+
+export const DataAssetFormScreen = ({ navigation, route: { params = {} } }) => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const projectOptions = useProjectOptions();
+  const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
+  const [assetId] = useState(() => params.assetId ?? createId());
+  // Read once, so that the input stays if the drive is deleted while the form is open.
+  const [asset] = useState(() => selectDataAsset(store.getState(), params.projectId, assetId));
+  // A label is checked against the stored register.
+  useDataAssetsStatus();
+
+  const {
+    projectId = null,
+    label = '',
+    sizeGb = null,
+    location = '',
+    status = 'active',
+  } = asset ?? payload ?? params;
+  const form = useValidatedForm({
+    schema: dataAssetFormSchema,
+    defaultValues: { projectId, label, sizeGb, location, status },
+    onSubmit: async (values, fields) => {
+      if (!asset) {
+        await dispatch(submitMutation('createDataAsset', { ...values, assetId }));
+        await discardRefusedEntry();
+        showToast(`Added ${values.label}`);
+      } else if (Object.keys(fields).length > 0) {
+        await dispatch(submitMutation('updateDataAsset', { projectId, assetId, fields }));
+      }
+      navigation.goBack();
+    },
+  });
+
+  if (params.assetId && !asset) {
+    return <UnavailableScreen />;
+  }
+  return (
+    <FormScreen form={form} title={asset ? 'Edit drive' : 'New drive'} submitLabel="Save">
+      <TextField
+        name="label"
+        label="Label"
+        placeholder="HDD-014"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {!asset && <SelectField name="projectId" label="Project" options={projectOptions} />}
+      <SizeField />
+      <TextField name="location" label="Location" placeholder="Vault, shelf A1" />
+      <ChoiceField
+        name="status"
+        label="Status"
+        options={STATUS_OPTIONS}
+        hint={asset?.custody && 'Marking it lost ends its check-out.'}
+      />
+    </FormScreen>
+  );
+};
