@@ -14,12 +14,13 @@ const BOUND_LABELS = { from: 'From', to: 'To' };
 
 /**
  * Presets above the two dates of `value`, `{ from, to }`. `onChange` always receives `from <= to`.
+ * `extraPresets`, each `{ label, value }`, come before the standard ones.
  * The presets scroll to the screen's edges, so the parent has the standard 16 dp side padding.
  */
-export const DateRangePicker = ({ value, onChange }) => {
+export const DateRangePicker = ({ value, extraPresets = [], onChange }) => {
   const today = useSelector(selectToday);
   const [openBound, setOpenBound] = useState(null);
-  const presets = getRangePresets(today);
+  const presets = [...extraPresets, ...getRangePresets(today)];
   const selectedPreset = presets.find(
     ({ value: range }) => range.from === value.from && range.to === value.to,
   );
