@@ -59,6 +59,10 @@ export function listDeliverySegments(deliveries) {
   }));
 }
 
+export function buildBarsBlock(title, rows) {
+  return rows.length > 0 && { type: 'bars', title, rows };
+}
+
 export function buildSegmentsBlock(title, segments) {
   return segments.some(({ count }) => count > 0) && { type: 'segments', title, segments };
 }

@@ -1,7 +1,7 @@
 import { sortBy } from '../arrays.js';
 import { formatCount, formatMinutes } from '../format.js';
 import { listPersonProjectTotals, listTotalsBy, sumMinutes } from '../workHours/totals.js';
-import { createDateFormatter } from './blocks.js';
+import { buildBarsBlock, createDateFormatter } from './blocks.js';
 import { buildFigureLines, buildTextList } from './summaryText.js';
 
 const CSV_COLUMNS = ['Date', 'Person', 'Project', 'Minutes', 'Hours', 'Note'];
@@ -19,13 +19,12 @@ export function listLabelledTotals(entries, field, labelsById) {
   }));
 }
 
-export function buildHoursBars(title, totals) {
-  const rows = totals.map(({ label, minutes }) => ({
+export function listHoursBars(totals) {
+  return totals.map(({ label, minutes }) => ({
     label,
     percent: Math.round((100 * minutes) / totals[0].minutes),
     valueText: formatMinutes(minutes),
   }));
-  return rows.length > 0 && { type: 'bars', title, rows };
 }
 
 function buildFigures(entries, { personTotals, projectTotals }) {
@@ -105,8 +104,8 @@ export function buildHoursReport(projectRecords, { namesByUid }) {
     projectIds: [...new Set(entries.map(entry => entry.projectId))],
     blocks: [
       figures,
-      buildHoursBars('By person', personTotals),
-      buildHoursBars('By project', projectTotals),
+      buildBarsBlock('By person', listHoursBars(personTotals)),
+      buildBarsBlock('By project', listHoursBars(projectTotals)),
       projectTotals.length > 1 &&
         personTotals.length > 1 &&
         buildPersonProjectTable(entries, { namesByUid, namesByProjectId }),

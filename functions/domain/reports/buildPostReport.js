@@ -1,12 +1,9 @@
 import { splitIntoChunks } from '../arrays.js';
-import { buildProjectBlocks, buildSegmentsBlock } from './blocks.js';
-import { buildHoursBars, convertToHours } from './buildHoursReport.js';
-import {
-  buildStorageBars,
-  calculatePostReport,
-  listPostReportFigures,
-} from './calculatePostReport.js';
-import { buildDepartmentBars, buildProgressGrid } from './calculateProgress.js';
+import { buildBarsBlock, buildProjectBlocks, buildSegmentsBlock } from './blocks.js';
+import { convertToHours, listHoursBars } from './buildHoursReport.js';
+import { calculatePostReport } from './calculatePostReport.js';
+import { buildProgressGrid, listDepartmentBars } from './calculateProgress.js';
+import { listPostReportFigures, listStorageBars } from './postReportFigures.js';
 import { buildFigureLines, buildTextList } from './summaryText.js';
 
 const CSV_COLUMNS = ['Project', 'Section', 'Item', 'Value', 'Unit'];
@@ -17,12 +14,12 @@ function buildBlocks(summary) {
   const figureRows = splitIntoChunks(figures, figures.length > 4 ? 3 : 4);
   return [
     ...figureRows.map(rowFigures => ({ type: 'figures', figures: rowFigures })),
-    buildDepartmentBars(progress),
+    buildBarsBlock('Progress by department', listDepartmentBars(progress.departments)),
     buildProgressGrid(progress),
     buildSegmentsBlock('Deliveries', deliveries.segments),
     buildSegmentsBlock('Tasks', tasks.segments),
-    hours && buildHoursBars(`${hours.label} in the period`, hours.personTotals),
-    storage && buildStorageBars(storage),
+    hours && buildBarsBlock(`${hours.label} in the period`, listHoursBars(hours.personTotals)),
+    storage && buildBarsBlock('Storage', listStorageBars(storage)),
   ];
 }
 

@@ -1,6 +1,7 @@
+import { groupBy } from '../arrays.js';
 import { listStorageTotalsBy, sumSizeGb } from '../dataCentre/totals.js';
-import { formatCount, formatMinutes, formatSize } from '../format.js';
 import { DATA_ASSET_STATUS_LABELS, TASK_STATUS_LABELS } from '../labels.js';
+import { sortNodes } from '../projects/nodes.js';
 import { isTaskOpen, isTaskOverdue } from '../tasks/rules.js';
 import { sumMinutes } from '../workHours/totals.js';
 import { listDeliverySegments } from './blocks.js';
@@ -32,10 +33,22 @@ function calculateDeliveries(deliveries, today) {
   };
 }
 
-function calculateChecklist(items) {
+function countTicks(items) {
   const doneCount = items.filter(item => item.done).length;
   const percent = Math.round((100 * doneCount) / (items.length || 1));
   return { totalCount: items.length, doneCount, percent };
+}
+
+function calculateChecklist({ project, nodes, checklistItems }, { nodeLabels }) {
+  const itemsByNodeId = groupBy(checklistItems, item => item.nodeId);
+  const nodeRows = [project, ...sortNodes(nodes)]
+    .filter(({ id }) => itemsByNodeId.has(id))
+    .map(({ id }) => ({
+      id,
+      label: nodeLabels.get(id) ?? 'Whole project',
+      ...countTicks(itemsByNodeId.get(id)),
+    }));
+  return { ...countTicks(checklistItems), nodeRows };
 }
 
 function calculateHours(entries, { namesByUid, scope }) {
@@ -60,67 +73,16 @@ function calculateStorage(assets) {
  */
 export function calculatePostReport(records, context) {
   const { today, scope } = context;
+  const progress = calculateProgress({ ...records, today });
   return {
     project: records.project,
-    progress: calculateProgress({ ...records, today }),
+    progress,
     deliveries: calculateDeliveries(records.deliveries, today),
     tasks: calculateTasks(records.tasks, today),
-    checklist: calculateChecklist(records.checklistItems),
+    checklist: calculateChecklist(records, progress),
     hours: scope.sections.includes('work_hours')
       ? calculateHours(records.workHours, context)
       : null,
     storage: scope.sections.includes('data_centre') ? calculateStorage(records.dataAssets) : null,
   };
-}
-
-/** Each figure has the `id` of the part of `calculatePostReport`'s result that it shows. */
-export function listPostReportFigures({ progress, deliveries, tasks, checklist, hours, storage }) {
-  return [
-    {
-      id: 'progress',
-      label: 'Progress',
-      value: `${progress.percent}%`,
-      caption: formatCount(progress.departments.length, 'department'),
-      tone: 'info',
-    },
-    {
-      id: 'deliveries',
-      label: 'Deliveries accepted',
-      value: `${deliveries.acceptedCount} of ${deliveries.totalCount}`,
-      caption: `${deliveries.overdueCount} overdue`,
-    },
-    {
-      id: 'tasks',
-      label: 'Open tasks',
-      value: String(tasks.openCount),
-      caption: `${tasks.overdueCount} overdue`,
-    },
-    {
-      id: 'checklist',
-      label: 'Checklists',
-      value: `${checklist.percent}%`,
-      caption: `${checklist.doneCount} of ${checklist.totalCount} ticked`,
-    },
-    hours && {
-      id: 'hours',
-      label: hours.label,
-      value: formatMinutes(hours.minutes),
-      caption: formatCount(hours.personTotals.length, 'person', 'people'),
-    },
-    storage && {
-      id: 'storage',
-      label: 'Storage',
-      value: formatSize(storage.sizeGb),
-      caption: formatCount(storage.driveCount, 'drive'),
-    },
-  ].filter(Boolean);
-}
-
-export function buildStorageBars({ sizeGb, statusTotals }) {
-  const rows = statusTotals.map(total => ({
-    label: `${total.label} · ${formatCount(total.count, 'drive')}`,
-    percent: Math.round((100 * total.sizeGb) / (sizeGb || 1)),
-    valueText: formatSize(total.sizeGb),
-  }));
-  return rows.length > 0 && { type: 'bars', title: 'Storage', rows };
 }

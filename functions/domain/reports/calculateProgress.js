@@ -67,20 +67,22 @@ export function calculateProgress({ project, nodes, departmentProgress, activity
   };
 }
 
-export function buildDepartmentBars({ departments }) {
-  const rows = departments.map(({ name, percent, change }) => ({
+export function listDepartmentBars(departments) {
+  return departments.map(({ name, percent, change }) => ({
     label: name,
     percent,
     valueText: `${percent}%`,
     change,
   }));
-  return rows.length > 0 && { type: 'bars', title: 'Progress by department', rows };
+}
+
+export function getNodeProgressTitle(nodeRows) {
+  return `Progress by ${nodeRows.some(row => row.type === 'episode') ? 'episode' : 'branch'}`;
 }
 
 export function buildProgressGrid({ departments, nodeRows }) {
   const columns = departments.map(({ name }) => name);
-  const rows = nodeRows.map(({ id, label, records, percent, change, isOverdue }) => ({
-    nodeId: id,
+  const rows = nodeRows.map(({ label, records, percent, change, isOverdue }) => ({
     label,
     percents: columns.map(
       name => records.find(record => record.department === name)?.percent ?? null,
@@ -89,7 +91,12 @@ export function buildProgressGrid({ departments, nodeRows }) {
     change,
     isOverdue,
   }));
-  const unit = nodeRows.some(row => row.type === 'episode') ? 'episode' : 'branch';
-  const grid = { type: 'grid', title: `Progress by ${unit}`, legend: GRID_LEGEND, columns, rows };
+  const grid = {
+    type: 'grid',
+    title: getNodeProgressTitle(nodeRows),
+    legend: GRID_LEGEND,
+    columns,
+    rows,
+  };
   return rows.length > 0 && columns.length > 0 && grid;
 }

@@ -1,12 +1,13 @@
 import { countDaysBetween } from '../dates.js';
 import { formatCount, formatDate } from '../format.js';
 import {
+  buildBarsBlock,
   buildSegmentsBlock,
   buildStatusCell,
   formatChange,
   listDeliverySegments,
 } from './blocks.js';
-import { buildDepartmentBars, buildProgressGrid } from './calculateProgress.js';
+import { buildProgressGrid, listDepartmentBars } from './calculateProgress.js';
 import { buildQcTable, getDeliveryLabel } from './deliveryRows.js';
 
 const DELIVERY_COLUMNS = [
@@ -112,7 +113,7 @@ export function buildStatusBlocks(status, { request, today }) {
         { text: formatWaitingTime(waitingDayCount), tone: 'review' },
       ],
     }),
-    buildDepartmentBars(progress),
+    buildBarsBlock('Progress by department', listDepartmentBars(progress.departments)),
     buildProgressGrid(progress),
     buildSegmentsBlock('All deliveries', listDeliverySegments(deliveries)),
     buildDeliveryTable({

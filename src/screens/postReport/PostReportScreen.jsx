@@ -1,0 +1,7 @@
+import { PostReportList } from './PostReportList';
+import { ProjectPostReport } from './ProjectPostReport';
+
+export const PostReportScreen = ({ route }) => {
+  const projectId = route.params?.projectId;
+  return projectId ? <ProjectPostReport projectId={projectId} /> : <PostReportList />;
+};

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getReportTypes } from '@postreel/functions/domain/reports/access';
+import { REPORT_TYPE_LABELS } from '@postreel/functions/domain/reports/schemas';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { List } from '../../components/List';
+import { Placeholder } from '../../components/Placeholder';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { selectMember } from '../../store/members/selectors';
+import { selectProject } from '../../store/projects/selectors';
+import { useReportHistory } from '../../store/reports/useReportHistory';
+import { HistoryRow } from './HistoryRow';
+import { REPORT_TYPE_DETAILS } from './reportTypes';
+
+const TypeCard = ({ type, onPress }) => {
+  const { icon, tone, description } = REPORT_TYPE_DETAILS[type];
+  return (
+    <Card className="grow basis-[40%] gap-3 p-3.5" onPress={onPress}>
+      <IconTile icon={icon} tone={tone} />
+      <View>
+        <Text variant="heading">{REPORT_TYPE_LABELS[type]}</Text>
+        <Text variant="caption" color="muted">
+          {description}
+        </Text>
+      </View>
+    </Card>
+  );
+};
+
+export const ReportsScreen = ({ navigation, route }) => {
+  const member = useSelector(selectMember);
+  const project = useSelector(state => selectProject(state, route.params?.projectId));
+  const { reports, status } = useReportHistory();
+
+  const openForm = type => navigation.navigate('ReportForm', { type, projectId: project?.id });
+
+  const header = (
+    <View className="gap-2 pb-1">
+      <View className="flex-row flex-wrap gap-3">
+        {getReportTypes(member).map(type => (
+          <TypeCard key={type} type={type} onPress={() => openForm(type)} />
+        ))}
+      </View>
+      <SectionHeader title="History" />
+    </View>
+  );
+
+  return (
+    <Screen title={project ? `Reports · ${project.name}` : 'Reports'}>
+      <List
+        items={project ? reports.filter(report => report.projectId === project.id) : reports}
+        renderItem={({ item }) => <HistoryRow key={item.id} report={item} />}
+        header={header}
+        placeholder={
+          <Placeholder
+            status={status}
+            icon="ios-share"
+            title="No exports yet"
+            message="Each PDF and CSV that you export stays here, ready to share again."
+          />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,51 @@
+import { addProject } from '../../../dev/studio/addProject.js';
+import { createStudio } from '../../../dev/studio/createStudio.js';
+import { fillField, pickDate, tapButton } from '../../e2e/actions.js';
+import { signInClient } from '../../support/client.js';
+import { buildReportRequest } from '../../support/reportBuilders.js';
+
+const SERIES_PATH = '/reports?projectId=monsoon-tapes';
+const TAMIL_TITLE = 'ஸ்ரீ தமிழ் டப்பிங் '.repeat(5).slice(0, 80);
+
+async function createUserWithHistory() {
+  const studio = await createStudio();
+  const project = await addProject(studio, { name: TAMIL_TITLE });
+  const client = await signInClient(studio.admin);
+  const exports = [
+    { format: 'csv', request: buildReportRequest({ type: 'hours' }) },
+    {
+      format: 'pdf',
+      request: buildReportRequest({ type: 'project_status', projectId: project.id }),
+    },
+  ];
+  for (const payload of exports) {
+    await client.runCommand('exportReport', { reportId: `${payload.format}1`, ...payload });
+  }
+  return studio.admin;
+}
+
+function buildPreviewScene(name, typeName, readyText, prepareForm) {
+  async function prepare(page) {
+    await tapButton(page, typeName);
+    await prepareForm?.(page);
+    await tapButton(page, 'Preview');
+  }
+  return { name, path: SERIES_PATH, prepare, readyText };
+}
+
+export const scenes = [
+  { name: 'start', path: '/reports', readyText: 'No exports yet' },
+  { name: 'history', path: '/reports', user: createUserWithHistory, readyText: 'Hours · CSV' },
+  {
+    name: 'form',
+    path: SERIES_PATH,
+    prepare: page => tapButton(page, /^Project status/),
+    readyText: 'Include QC reasons',
+  },
+  buildPreviewScene('status', /^Project status/, 'Overall progress', page =>
+    fillField(page, 'Covering note', 'Episodes 1 and 2 are through QC.'),
+  ),
+  buildPreviewScene('deliveries', /^Deliveries/, 'awaiting a reply'),
+  buildPreviewScene('hours', /^Hours/, 'Total time'),
+  buildPreviewScene('no-data', /^Hours/, 'No data', page => pickDate(page, 'To', '2020-01-31')),
+];
