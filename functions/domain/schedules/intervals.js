@@ -26,3 +26,14 @@ export function listRepeatDates({ date, untilDate, weekdays }) {
 export function shiftInterval({ start, end }, offset) {
   return { start: start + offset, end: end + offset };
 }
+
+/** The parts of `bounds` that none of `busyIntervals` covers. They must be sorted by start. */
+export function listFreeIntervals(busyIntervals, bounds) {
+  const freeIntervals = [];
+  let start = bounds.start;
+  busyIntervals.forEach(busyInterval => {
+    freeIntervals.push({ start, end: Math.min(busyInterval.start, bounds.end) });
+    start = Math.max(start, busyInterval.end);
+  });
+  return [...freeIntervals, { start, end: bounds.end }].filter(free => free.end > free.start);
+}

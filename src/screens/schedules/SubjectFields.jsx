@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { NO_PROJECT } from '@postreel/functions/domain/permissions';
+import { BOOKING_KIND_LABELS } from '@postreel/functions/domain/schedules/schemas';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FieldRow } from '../../components/form/FieldRow';
+import {
+  getLabelOptions,
+  useMemberOptions,
+  useProjectOptions,
+} from '../../components/form/options';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
+import { selectProject } from '../../store/projects/selectors';
+import { selectResources } from '../../store/schedules/selectors';
+
+const KIND_OPTIONS = getLabelOptions(BOOKING_KIND_LABELS);
+
+const TITLE_EXAMPLES = {
+  session: 'Reel 5 grade',
+  leave: 'Annual leave',
+  maintenance: 'Projector calibration',
+};
+
+/** What is booked and for what. A saved booking keeps its kind and its project. */
+export const SubjectFields = ({ isNew }) => {
+  const navigation = useNavigation();
+  const { setValue } = useFormContext();
+  const [kind, projectId, uid] = useWatch({ name: ['kind', 'projectId', 'uid'] });
+  const isSession = kind === 'session';
+  const projectOptions = useProjectOptions();
+  const teamUids = useSelector(state => selectProject(state, projectId)?.memberIds);
+  const personOptions = useMemberOptions().filter(
+    ({ value }) =>
+      !isSession || projectId === NO_PROJECT || value === uid || teamUids?.includes(value),
+  );
+  const roomOptions = useSelector(selectResources).map(({ id, name, description }) => ({
+    value: id,
+    label: name,
+    description,
+  }));
+
+  return (
+    <>
+      {isNew && (
+        <ChoiceField
+          name="kind"
+          label="Type"
+          options={KIND_OPTIONS}
+          onChange={nextKind => setValue('isAllDay', nextKind === 'leave')}
+        />
+      )}
+      {isNew && isSession && (
+        <SelectField name="projectId" label="Project" options={projectOptions} />
+      )}
+      {kind !== 'leave' && roomOptions.length === 0 && (
+        <Notice
+          icon="meeting-room"
+          message="Your studio has no rooms yet."
+          action={{ label: 'Add rooms', onPress: () => navigation.navigate('Resources') }}
+        />
+      )}
+      <FieldRow>
+        {kind !== 'leave' && (
+          <SelectField
+            name="resourceId"
+            label="Room"
+            options={roomOptions}
+            isOptional={isSession && uid !== null}
+          />
+        )}
+        <SelectField
+          name="uid"
+          label="Person"
+          options={personOptions}
+          isOptional={kind !== 'leave'}
+        />
+      </FieldRow>
+      <TextField name="title" label="Title" placeholder={TITLE_EXAMPLES[kind]} isOptional />
+    </>
+  );
+};

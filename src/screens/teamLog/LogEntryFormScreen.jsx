@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { createId } from '@postreel/functions/domain/ids';
+import { NO_PROJECT } from '@postreel/functions/domain/permissions';
+import { idSchema } from '@postreel/functions/domain/schemas';
+import { logEntryFieldsSchema } from '@postreel/functions/domain/teamLog/schemas';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useProjectOptions } from '../../components/form/options';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { selectToday } from '../../store/clock/clockSlice';
+import { selectDocument } from '../../store/sync/selectors';
+import { submitMutation } from '../../store/sync/thunks';
+
+const FORM_SCHEMA = logEntryFieldsSchema.extend({ projectId: idSchema });
+
+/** Takes `{ projectId?, entryId? }`. A saved entry keeps its project. */
+export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const projectOptions = useProjectOptions();
+  const isNew = !params.entryId;
+  const [entryId] = useState(() => params.entryId ?? createId());
+  const entry = useSelector(state =>
+    selectDocument(state, 'logEntries', entryId, params.projectId),
+  );
+  const form = useValidatedForm({
+    schema: FORM_SCHEMA,
+    defaultValues: {
+      text: entry?.text ?? '',
+      date: entry?.date ?? today,
+      projectId: params.projectId ?? NO_PROJECT,
+    },
+    onSubmit: async (values, fields) => {
+      if (isNew) {
+        await dispatch(submitMutation('createLogEntry', { entryId, ...values }));
+      } else if (Object.keys(fields).length > 0) {
+        const payload = { projectId: values.projectId, entryId, fields };
+        await dispatch(submitMutation('updateLogEntry', payload));
+      }
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={isNew ? 'New log entry' : 'Edit log entry'}
+      submitLabel="Save entry"
+    >
+      <TextField
+        name="text"
+        label="Entry"
+        placeholder="What was done, and what should the next shift know?"
+        multiline
+        autoFocus={isNew}
+      />
+      {isNew && (
+        <SelectField
+          name="projectId"
+          label="Project"
+          placeholder="Whole studio"
+          options={projectOptions}
+          emptyValue={NO_PROJECT}
+          isOptional
+        />
+      )}
+      <DateField name="date" label="Date" />
+    </FormScreen>
+  );
+};
