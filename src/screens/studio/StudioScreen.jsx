@@ -1,3 +1,60 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  hasReportAction,
+  hasSection,
+  isAdmin,
+  REPORT_ACTIONS,
+  SECTIONS,
+} from '@postreel/functions/domain/permissions';
+import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { selectMember } from '../../store/members/selectors';
+import { SECTION_TILES } from './sectionTiles';
+import { StudioTile } from './StudioTile';
 
-export const StudioScreen = () => <TabScreen title="Studio" />;
+export const StudioScreen = () => {
+  const member = useSelector(selectMember);
+  const sections = SECTIONS.filter(section => hasSection(member, section));
+  const hasReports = REPORT_ACTIONS.some(action => hasReportAction(member, action));
+
+  return (
+    <TabScreen title="Studio">
+      <ScrollContent>
+        {sections.length === 0 && !hasReports ? (
+          <EmptyState
+            icon="apps"
+            title="No sections yet"
+            message="Your admin decides which studio sections you can open. Ask them if you need one."
+          />
+        ) : (
+          <View className="-m-1.5 flex-row flex-wrap">
+            {sections.map(section => {
+              const SectionTile = SECTION_TILES[section];
+              return <SectionTile key={section} />;
+            })}
+            {hasReports && (
+              <StudioTile
+                title="Reports"
+                subtitle="Preview and share"
+                icon="ios-share"
+                tone="neutral"
+                routeName="Reports"
+              />
+            )}
+            {isAdmin(member) && (
+              <StudioTile
+                title="News"
+                subtitle="Industry and shortlist"
+                icon="newspaper"
+                tone="info"
+                routeName="News"
+              />
+            )}
+          </View>
+        )}
+      </ScrollContent>
+    </TabScreen>
+  );
+};
