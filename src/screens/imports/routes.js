@@ -1,1 +1,3 @@
-export const importsRoutes = [];
+import { ImportScreen } from './ImportScreen';
+
+export const importsRoutes = [{ name: 'Import', component: ImportScreen, path: 'import/:kind' }];
