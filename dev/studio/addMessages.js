@@ -1,3 +1,4 @@
+import '../useEmulators.js';
 import { getDocumentReference, serializeDocument } from '../../functions/src/documents.js';
 import { firestore } from '../../functions/src/firebase.js';
 
