@@ -118,6 +118,12 @@ module.exports = {
       ],
       env: { browser: true },
     },
-    { files: ['*.test.*', 'tests/**'], env: { jest: true }, globals: { vi: 'readonly' } },
+    {
+      files: ['*.test.*', 'tests/**'],
+      env: { jest: true },
+      globals: { vi: 'readonly' },
+      // Vitest's `expect` takes a message as its second parameter.
+      rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] },
+    },
   ],
 };

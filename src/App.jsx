@@ -9,6 +9,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { AppLockGate } from './screens/profile/AppLockGate';
 import { ServicesContext } from './services/ServicesContext';
 import { createRuntime } from './store/createRuntime';
+import { useFilePruning } from './store/media/useFilePruning';
 import { useAppLifecycle } from './store/useAppLifecycle';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -16,6 +17,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 export const App = ({ services }) => {
   const [runtime] = useState(() => createRuntime(services));
   useAppLifecycle(runtime.store);
+  useFilePruning(runtime.store, services);
 
   useEffect(() => {
     runtime.start();

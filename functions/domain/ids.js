@@ -1,6 +1,10 @@
 import { customAlphabet } from 'nanoid';
 
-export const createId = customAlphabet(
+const generateId = customAlphabet(
   '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz',
   16,
 );
+
+export function createId() {
+  return generateId();
+}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 function parseInviteCode(url) {
-  return url?.match(/\/invite\/(\w{8})$/)?.[1];
+  return url?.match(/\/invite\/(\w{8})\b/)?.[1];
 }
 
 /** The code of the last `postreel://invite/<code>` link, kept through sign-in until it is used. */

@@ -27,6 +27,7 @@ export function createRuntime(services) {
   const store = createStore({
     services,
     getEngine: () => engine,
+    refreshState: { request: null },
     waitUntilSettled: () => queueTask(() => {}),
   });
   let engine = null;

@@ -5,7 +5,7 @@ import { signInCodeSchema } from '../../domain/members/schemas.js';
 import { createOptionalTextSchema, emailSchema } from '../../domain/schemas.js';
 import { consumeRateLimit } from '../consumeRateLimit.js';
 import { getDocumentReference } from '../documents.js';
-import { createSession, ensureAccount } from './sessions.js';
+import { createSession, ensureAccount, readIdentity } from './sessions.js';
 import { CODE_LIFETIME_MINUTES, consumeSignInCode, issueSignInCode } from './signInCodes.js';
 
 const CODES_PER_ADDRESS_PER_HOUR = 5;
@@ -63,7 +63,7 @@ export const touchSession = {
       lastUsedAt: Date.now(),
       revision: FieldValue.increment(1),
     });
-    return null;
+    return readIdentity(caller.uid);
   },
 };
 

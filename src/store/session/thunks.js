@@ -81,14 +81,27 @@ export function revokeOwnSession() {
   };
 }
 
+/** Asks the server for the user's account and access, and marks the session as used. */
+export function refreshIdentity() {
+  return async (dispatch, getState, { refreshState }) => {
+    // Every open listener is denied at once, and one request serves them all. A failure needs no
+    // handling: a revocation signs the user out, and the next resume retries.
+    refreshState.request ??= dispatch(runIdentityCommand('touchSession'))
+      .catch(() => {})
+      .finally(() => {
+        refreshState.request = null;
+      });
+    await refreshState.request;
+  };
+}
+
 /** Brings the clock, the session and the outbox up to date, at launch and on return to the app. */
 export function resumeSession() {
   return async (dispatch, getState, { getEngine }) => {
     dispatch(clockTicked({ phoneTime: Date.now() }));
     getEngine()?.sender.skipBackoff();
     if (selectSessionId(getState())) {
-      // A failure needs no handling: a revocation signs the user out, and the next resume retries.
-      await dispatch(runCommand('touchSession')).catch(() => {});
+      await dispatch(refreshIdentity());
       dispatch(clockTicked({ phoneTime: Date.now() }));
     }
   };

@@ -7,7 +7,7 @@ export function watchSession({ store, backend }, { uid, sessionId, orgId }) {
 
   function watchDocument(collection, id, onDocument) {
     const handleDocument = document => (document ? onDocument(document) : revokeSession());
-    return keepListening(onError =>
+    return keepListening(store, onError =>
       backend.subscribeToDocument({ uid, orgId }, { collection, id }, handleDocument, onError),
     );
   }

@@ -81,7 +81,7 @@ export function createSyncEngine({ store, services, scope }) {
     const key = { collection: 'organizations', id: scope.orgId };
     const storeDocument = document =>
       cache.storeRecords([{ collection: key.collection, document }]);
-    return keepListening(onError =>
+    return keepListening(access.store, onError =>
       backend.subscribeToDocument(scope, key, storeDocument, onError),
     );
   }

@@ -13,11 +13,16 @@ function createDeniedError() {
 /**
  * The `backend` service on a memory server, for the session `identity`. It models the ownership,
  * access and revision checks of the security rules; tests/rules covers the rules themselves.
- * `network` is `{ isOnline, shouldLoseNextResponse }`, and `commands` maps names to handlers.
+ * `network` is `{ isOnline, shouldLoseNextResponse, serverClockOffset }`, and `commands` maps names to handlers.
  */
 export function createMemoryBackend({ server, identity, network, commands = {} }) {
   const listeners = new Set();
   const hasSession = () => Boolean(server.readDocument('sessions', identity.sessionId));
+
+  const readIdentity = () => ({
+    account: server.readDocument('accounts', identity.uid),
+    member: server.readDocument('members', identity.uid),
+  });
 
   function canRead(collection, document) {
     const member = server.readDocument('members', identity.uid);
@@ -82,8 +87,8 @@ export function createMemoryBackend({ server, identity, network, commands = {} }
             runTransaction: server.runTransaction,
             logError: () => {},
           })
-        : await commands[data.name]?.(data.payload);
-    return { result, serverTime: Date.now() };
+        : await { touchSession: readIdentity, ...commands }[data.name]?.(data.payload);
+    return { result, serverTime: Date.now() + network.serverClockOffset };
   }
 
   function handleOwnerWrite(collection, { isEstimate, ...document }) {

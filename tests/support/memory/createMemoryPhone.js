@@ -9,7 +9,7 @@ export function createMemoryPhone(
   { commands, storage = createMemoryStorage() } = {},
 ) {
   const identity = server.createSession(user.uid);
-  const network = { isOnline: true, shouldLoseNextResponse: false };
+  const network = { isOnline: true, shouldLoseNextResponse: false, serverClockOffset: 0 };
   const connectivityObservers = new Set();
   const loggedErrors = [];
   storage.values.set(SESSION_KEY, JSON.stringify(identity));

@@ -19,7 +19,7 @@ export function getRequestFilters(request, projectIds) {
 
 /** Keeps the cache current for `request` in at most 30 `projectIds`. Returns a stop function. */
 export function openQueryListener(
-  { backend, cache, scope, getLatestServerTime },
+  { store, backend, cache, scope, getLatestServerTime },
   { request, projectIds, onSettled },
 ) {
   const { collection, orderBy, limit } = request;
@@ -31,7 +31,7 @@ export function openQueryListener(
   const cursorKeys = projectIds.map(projectId => getCursorKey(request, projectId));
   let isOpen = true;
 
-  const stopListening = keepListening(onError => {
+  const stopListening = keepListening(store, onError => {
     const subscribedAt = getLatestServerTime();
     const lowestCursor = Math.min(...cursorKeys.map(cursorKey => cache.getCursor(cursorKey) ?? 0));
     const deltaFilters =
