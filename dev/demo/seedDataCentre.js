@@ -28,7 +28,7 @@ const DUBBING_VENDOR = {
 };
 
 /** `outDay`, `dueDay` and `inDay` count days from today. Without `inDay` the drive stays out. */
-async function lendDrive(user, asset, holder, { outDay, dueDay, inDay }) {
+async function addCustodyPeriod(user, asset, holder, { outDay, dueDay, inDay }) {
   const key = { projectId: asset.projectId, assetId: asset.id, custodyId: createId() };
   const getTime = dayCount => ({ occurredAt: Date.now() + dayCount * DAY_MS });
   const fields = { ...holder, dueBackDate: getRelativeDate(dueDay) };
@@ -52,16 +52,16 @@ export async function seedDataCentre({ studio, users: { kabir, arun, nila }, pro
 
   const findAsset = label => assets.find(asset => asset.label === label);
   const buildHolder = ({ uid }) => ({ holderType: 'member', holderUid: uid });
-  await lendDrive(kabir, findAsset('HDD-011'), buildHolder(arun), {
+  await addCustodyPeriod(kabir, findAsset('HDD-011'), buildHolder(arun), {
     outDay: -24,
     dueDay: -17,
     inDay: -18,
   });
-  await lendDrive(kabir, findAsset('HDD-011'), DUBBING_VENDOR, { outDay: -9, dueDay: -2 });
-  await lendDrive(kabir, findAsset('HDD-014'), buildHolder(arun), {
+  await addCustodyPeriod(kabir, findAsset('HDD-011'), DUBBING_VENDOR, { outDay: -9, dueDay: -2 });
+  await addCustodyPeriod(kabir, findAsset('HDD-014'), buildHolder(arun), {
     outDay: -6,
     dueDay: -1,
     inDay: -1,
   });
-  await lendDrive(kabir, findAsset('SSD-021'), buildHolder(nila), { outDay: -1, dueDay: 3 });
+  await addCustodyPeriod(kabir, findAsset('SSD-021'), buildHolder(nila), { outDay: -1, dueDay: 3 });
 }

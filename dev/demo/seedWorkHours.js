@@ -44,8 +44,11 @@ function buildDayEntries({ users, projects }, userKey, dayIndex) {
   const dayKey = `${userKey}-${dayIndex}`;
   const weekdayIndex = getWeekdayIndex(date);
   const isDayOff = weekdayIndex === 6 || hashToInteger(dayKey, weekdayIndex === 5 ? 2 : 14) === 0;
-  const projectKeys = Object.keys(NOTES[userKey]).filter(key => projects[key].startDate <= date);
-  if ((isDayOff && dayIndex > 0) || projectKeys.length === 0) {
+  // A person's first project also takes the preparation before its start date.
+  const projectKeys = Object.keys(NOTES[userKey]).filter(
+    (key, index) => index === 0 || projects[key].startDate <= date,
+  );
+  if (isDayOff && dayIndex > 0) {
     return [];
   }
   const entryCount = weekdayIndex === 5 || dayIndex === 0 ? 1 : 2;

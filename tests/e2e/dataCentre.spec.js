@@ -48,7 +48,7 @@ test('acceptance 3: a direct database read of Data Centre is refused without acc
   expect(await readAssetDirectly(withSection, assetKey)).toBe(200);
 });
 
-test('a member with access adds a drive, lends it to a vendor and checks it in', async ({
+test('a member with access adds a drive, checks it out to a vendor and checks it in', async ({
   studio,
   openDevice,
 }) => {

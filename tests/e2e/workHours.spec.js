@@ -19,7 +19,7 @@ async function addMemberWithEntry(studio, minutes = 60) {
   const startTimer = overrides =>
     member.applyMutation('startTimer', { projectId, entryId: 'timer', note: 'Grade' }, overrides);
   await logMinutes({ entryId: 'entry', minutes });
-  return { member, logMinutes, startTimer };
+  return { member, projectId, logMinutes, startTimer };
 }
 
 async function saveTime(page, text) {
@@ -129,8 +129,10 @@ test('a coordinator corrects a member’s hours, and the member sees who did', a
   studio,
   openDevice,
 }) => {
-  const { member } = await addMemberWithEntry(studio, 600);
-  const page = await openDevice(studio.admin, '/hours');
+  const { member, projectId } = await addMemberWithEntry(studio, 600);
+  const access = { role: 'coordinator', projectIds: [projectId] };
+  const coordinator = await studio.addMember({ displayName: 'Kabir Shah', ...access });
+  const page = await openDevice(coordinator, '/hours');
   await tapButton(page, 'Team hours');
   await tapButton(page, /Arun Rao.*10 h/);
 
@@ -139,6 +141,6 @@ test('a coordinator corrects a member’s hours, and the member sees who did', a
 
   const memberPage = await openDevice(member, '/hours');
   await expect(
-    memberPage.getByRole('button', { name: /Corrected by Meera Iyer.*8 h/ }),
+    memberPage.getByRole('button', { name: /Corrected by Kabir Shah.*8 h/ }),
   ).toBeVisible();
 });

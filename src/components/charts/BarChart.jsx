@@ -5,9 +5,12 @@ const MAX_BAR_HEIGHT = 92;
 const MIN_BAR_HEIGHT = 3;
 const LABELS_HEIGHT = 44;
 
-/** Vertical bars, each `{ id, label, value, valueText, accessibilityLabel, isHighlighted? }`. */
-export const BarChart = ({ bars }) => {
-  const maxValue = Math.max(1, ...bars.map(bar => bar.value));
+/**
+ * Vertical bars, each `{ id, label, value, valueText, accessibilityLabel, isHighlighted? }`.
+ * The scale reaches at least `minScaleValue`, so that a small value alone does not fill the chart.
+ */
+export const BarChart = ({ bars, minScaleValue = 1 }) => {
+  const maxValue = Math.max(minScaleValue, ...bars.map(bar => bar.value));
   return (
     <View
       className="flex-row items-end gap-2.5"

@@ -17,8 +17,8 @@ function describeEvent(event, holderName, today) {
         detail: joinParts(
           `Due ${formatDate(event.dueBackDate, today)}`,
           event.docketNumber && `Docket ${event.docketNumber}`,
-          event.vendorPhone,
         ),
+        phoneNumber: event.vendorPhone,
       };
     case 'checked_in':
       return { tone: 'success', title: `Returned by ${holderName}`, detail: event.location };
@@ -31,12 +31,17 @@ export const CustodyEventRow = ({ event }) => {
   const today = useSelector(selectToday);
   const holderName = useSelector(state => selectHolderName(state, event));
   const actorName = useSelector(state => selectMemberName(state, event.uid));
-  const { tone, title, detail } = describeEvent(event, holderName, today);
+  const { tone, title, detail, phoneNumber } = describeEvent(event, holderName, today);
   return (
     <TimelineRow date={getLocalDate(event.at)} tone={tone}>
       <Card className="gap-0.5 px-3.5 py-3">
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{detail}</Text>
+        {Boolean(phoneNumber) && (
+          <Text variant="caption" selectable>
+            {phoneNumber}
+          </Text>
+        )}
         <Text variant="small" color="muted">
           {joinParts(actorName, formatInstant(event.at, today))}
         </Text>

@@ -6,11 +6,12 @@ import { sumMinutes } from '@postreel/functions/domain/workHours/totals';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
+import { getEntrySortKey } from '../../store/workHours/selectors';
 import { groupBy, sortBy } from '../../utils/arrays';
 import { EntryCard } from './EntryCard';
 
 function buildItems(entries) {
-  const sortedEntries = sortBy(entries, entry => `${entry.date} ${entry.createdAt}`, 'desc');
+  const sortedEntries = sortBy(entries, getEntrySortKey, 'desc');
   return [...groupBy(sortedEntries, entry => entry.date)].flatMap(([date, dayEntries]) => [
     { id: date, type: 'day', minutes: sumMinutes(dayEntries) },
     ...dayEntries.map(entry => ({ id: entry.id, type: 'entry', entry })),

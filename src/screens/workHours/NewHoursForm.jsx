@@ -11,7 +11,7 @@ import { showToast } from '../../components/toasts';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectUid } from '../../store/session/sessionSlice';
 import { submitMutation } from '../../store/sync/thunks';
-import { selectLatestProjectId } from '../../store/workHours/selectors';
+import { selectDefaultProjectId } from '../../store/workHours/selectors';
 import { useOwnHoursStatus } from '../../store/workHours/subscriptions';
 import { HoursFields } from './HoursFields';
 
@@ -20,7 +20,7 @@ export const NewHoursForm = ({ refusedEntryId, ...params }) => {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const ownUid = useSelector(selectUid);
-  const latestProjectId = useSelector(selectLatestProjectId);
+  const defaultProjectId = useSelector(selectDefaultProjectId);
   const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
   const [entryId] = useState(createId);
   // The day's cap is checked against the user's stored entries.
@@ -31,7 +31,7 @@ export const NewHoursForm = ({ refusedEntryId, ...params }) => {
     schema: hoursFormSchema,
     defaultValues: {
       uid: uid ?? ownUid,
-      projectId: projectId ?? latestProjectId,
+      projectId: projectId ?? defaultProjectId,
       date: date ?? today,
       minutes: minutes ? formatMinutes(minutes) : '',
       note: note ?? '',

@@ -7,14 +7,14 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { submitMutation } from '../../store/sync/thunks';
-import { selectLatestProjectId } from '../../store/workHours/selectors';
+import { selectDefaultProjectId } from '../../store/workHours/selectors';
 
 export const StartTimerSheet = ({ onClose }) => {
   const dispatch = useDispatch();
   const projectOptions = useProjectOptions();
   const form = useValidatedForm({
     schema: timerFieldsSchema,
-    defaultValues: { projectId: useSelector(selectLatestProjectId), note: '' },
+    defaultValues: { projectId: useSelector(selectDefaultProjectId), note: '' },
     onSubmit: async values => {
       await dispatch(submitMutation('startTimer', { ...values, entryId: createId() }));
       onClose();

@@ -8,6 +8,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { formatDateRange } from '../../utils/dateRanges';
 
+const WORKDAY_MINUTES = 8 * 60;
+
 function buildDayBars(entries, weekStart, today) {
   const minutesByDate = sumMinutesBy(entries, 'date');
   return Array.from({ length: 7 }, (_, dayIndex) => {
@@ -48,6 +50,6 @@ export const WeekCard = ({ week, entries, today, onChangeWeek }) => (
         onPress={() => onChangeWeek(addDays(week.from, 7))}
       />
     </View>
-    <BarChart bars={buildDayBars(entries, week.from, today)} />
+    <BarChart bars={buildDayBars(entries, week.from, today)} minScaleValue={WORKDAY_MINUTES} />
   </Card>
 );

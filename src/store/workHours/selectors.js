@@ -30,13 +30,18 @@ export const selectEntriesToReview = createSelector([selectOwnEntries], entries 
   ),
 );
 
-/** The project of the user's latest entry that can still take hours, or null. It is a form's default. */
-export const selectLatestProjectId = createSelector(
+export function getEntrySortKey(entry) {
+  return `${entry.date} ${entry.createdAt}`;
+}
+
+/** A form's default: the active project of the user's latest entry, or their only one, or null. */
+export const selectDefaultProjectId = createSelector(
   [selectOwnEntries, selectActiveProjectIds],
   (entries, activeProjectIds) => {
     const projectIds = new Set(activeProjectIds);
     const activeEntries = entries.filter(entry => projectIds.has(entry.projectId));
-    return sortBy(activeEntries, entry => entry.createdAt).at(-1)?.projectId ?? null;
+    const onlyProjectId = projectIds.size === 1 ? activeProjectIds[0] : null;
+    return sortBy(activeEntries, getEntrySortKey).at(-1)?.projectId ?? onlyProjectId;
   },
 );
 

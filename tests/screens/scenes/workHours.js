@@ -5,7 +5,7 @@ import { fillField, tapButton } from '../../e2e/actions.js';
 
 const TAMIL_TITLE = 'காவேரி சாலையில் ஒரு மழைக்கால இரவு: இயக்குநரின் முழுமையான இறுதிப் பதிப்பு';
 
-async function createUserWithForgottenTimer() {
+async function createUserWithLongTimer() {
   const studio = await createStudio();
   const project = await addProject(studio, { name: TAMIL_TITLE });
   const timerKey = { projectId: project.id, entryId: 'timer' };
@@ -33,13 +33,13 @@ export const scenes = [
   {
     name: 'review',
     path: '/hours',
-    user: createUserWithForgottenTimer,
+    user: createUserWithLongTimer,
     readyText: 'A timer ran for a long time',
   },
   {
     name: 'edit',
     path: '/hours',
-    user: createUserWithForgottenTimer,
+    user: createUserWithLongTimer,
     prepare: page => tapButton(page, 'Review'),
     readyText: 'Edit hours',
   },
