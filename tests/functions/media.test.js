@@ -33,13 +33,11 @@ async function downloadPhoto(user, key) {
 }
 
 beforeAll(async () => {
-  const [studio, otherStudio] = await Promise.all([createStudio(), createStudio()]);
-  [sender, teammate, memberWithoutProject, outsider] = await Promise.all([
-    addCaller(studio, { projectIds: ['monsoon-tapes'] }),
-    addCaller(studio, { projectIds: ['monsoon-tapes'] }),
-    addCaller(studio, {}),
-    addCaller(otherStudio, { role: 'admin' }),
-  ]);
+  const studio = await createStudio();
+  sender = await addCaller(studio, { projectIds: ['monsoon-tapes'] });
+  teammate = await addCaller(studio, { projectIds: ['monsoon-tapes'] });
+  memberWithoutProject = await addCaller(studio, {});
+  outsider = await addCaller(await createStudio(), { role: 'admin' });
 });
 
 test('a member with the project gets a teammate’s photo', async () => {
