@@ -54,8 +54,13 @@ export const BookingRow = ({ booking, day, onOpen }) => {
           {subjectName}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2} className="max-w-full">
-          {joinParts(getPurposeLabel(booking, project), booking.title, continuationLabel)}
+          {joinParts(getPurposeLabel(booking, project), booking.title)}
         </Text>
+        {Boolean(continuationLabel) && (
+          <Text variant="small" color="muted">
+            {continuationLabel}
+          </Text>
+        )}
         <BookingStatusPill bookingId={booking.id} className="pt-1" />
       </View>
       {booking.uid && <PersonMark uid={booking.uid} />}

@@ -83,7 +83,7 @@ const BookingDetails = ({ booking, navigation }) => {
             onPress={() => navigation.navigate('BookingForm', { projectId, bookingId })}
           />
         )}
-        {canCoordinate && <CancelBookingButton booking={booking} onCancelled={navigation.goBack} />}
+        {canCoordinate && <CancelBookingButton booking={booking} onConfirm={navigation.goBack} />}
       </ScrollContent>
     </Screen>
   );

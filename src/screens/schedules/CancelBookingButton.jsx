@@ -13,15 +13,16 @@ const CANCEL_QUESTION = {
   isDestructive: true,
 };
 
-export const CancelBookingButton = ({ booking, onCancelled }) => {
+export const CancelBookingButton = ({ booking, onConfirm }) => {
   const confirm = useConfirm();
   const mutate = useMutation();
   const [isChoosingScope, setIsChoosingScope] = useState(false);
 
   const cancelBooking = async includesLaterRepeats => {
     const payload = { projectId: booking.projectId, bookingId: booking.id, includesLaterRepeats };
+    // The screen closes first, or it would report its own booking as unavailable.
+    onConfirm();
     if (await mutate('cancelBooking', payload)) {
-      onCancelled();
       showToast(includesLaterRepeats ? 'Bookings cancelled' : 'Booking cancelled');
     }
   };

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { addDays } from '@postreel/functions/domain/dates';
+import { addDays, countDaysBetween } from '@postreel/functions/domain/dates';
 import { formatDatePattern } from '@postreel/functions/domain/format';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -12,8 +12,17 @@ import { CalendarDay } from './CalendarDay';
 import { MonthSheet } from './MonthSheet';
 import { PeriodHeader } from './PeriodHeader';
 
-const PROVIDER_STYLE = { flex: 0, flexBasis: 'auto' };
+const STRIP_HEIGHT = 66;
+const PROVIDER_STYLE = { flex: 0, minHeight: STRIP_HEIGHT };
 const WEEK_STYLE = { marginTop: 0, marginBottom: 0, paddingLeft: 6, paddingRight: 6 };
+const EPOCH_MONDAY = '2001-01-01';
+const DAYS_PER_MOUNT = 26 * 7;
+
+// The library reads its theme and width once, and can scroll only 50 weeks from its first date.
+function getMountKey({ date, background, width }) {
+  const periodIndex = Math.floor(countDaysBetween(EPOCH_MONDAY, date) / DAYS_PER_MOUNT);
+  return [periodIndex, background, width].join();
+}
 
 const StripDay = props => <CalendarDay {...props} hasWeekday />;
 
@@ -49,14 +58,18 @@ export const WeekStrip = ({ date, days, onChange }) => {
           <Icon name="arrow-drop-down" color="muted" />
         </Touchable>
       </PeriodHeader>
-      <CalendarProvider date={date} onDateChanged={onChange} style={PROVIDER_STYLE}>
-        {/* The library reads `theme` and `calendarWidth` once, so a change remounts it. */}
+      <CalendarProvider
+        key={getMountKey({ date, background, width })}
+        date={date}
+        onDateChanged={onChange}
+        style={PROVIDER_STYLE}
+      >
         <WeekCalendar
-          key={`${background} ${width}`}
           firstDay={1}
           hideDayNames
           allowShadow={false}
           calendarWidth={width}
+          calendarHeight={STRIP_HEIGHT}
           theme={{ calendarBackground: background }}
           style={WEEK_STYLE}
           markedDates={markedDates}

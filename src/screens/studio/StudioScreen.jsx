@@ -1,23 +1,18 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  hasReportAction,
-  hasSection,
-  isAdmin,
-  REPORT_ACTIONS,
-  SECTIONS,
-} from '@postreel/functions/domain/permissions';
+import { hasSection, isAdmin, SECTIONS } from '@postreel/functions/domain/permissions';
+import { canUseReports } from '@postreel/functions/domain/reports/access';
 import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { selectMember } from '../../store/members/selectors';
-import { SECTION_TILES } from './sectionTiles';
+import { ReportsTile, SECTION_TILES } from './sectionTiles';
 import { StudioTile } from './StudioTile';
 
 export const StudioScreen = () => {
   const member = useSelector(selectMember);
   const sections = SECTIONS.filter(section => hasSection(member, section));
-  const hasReports = REPORT_ACTIONS.some(action => hasReportAction(member, action));
+  const hasReports = canUseReports(member);
 
   return (
     <TabScreen title="Studio">
@@ -34,15 +29,7 @@ export const StudioScreen = () => {
               const SectionTile = SECTION_TILES[section];
               return <SectionTile key={section} />;
             })}
-            {hasReports && (
-              <StudioTile
-                title="Reports"
-                subtitle="Preview and share"
-                icon="ios-share"
-                tone="neutral"
-                routeName="Reports"
-              />
-            )}
+            {hasReports && <ReportsTile />}
             {isAdmin(member) && (
               <StudioTile
                 title="News"

@@ -1,13 +1,16 @@
 import { useSelector } from 'react-redux';
 import { isAssetOverdue } from '@postreel/functions/domain/dataCentre/custody';
-import { MINUTE_MS } from '@postreel/functions/domain/dates';
-import { formatCount, formatMinutes } from '@postreel/functions/domain/format';
+import { addDays, getWeekStart, MINUTE_MS } from '@postreel/functions/domain/dates';
+import { formatCount, formatDate, formatMinutes } from '@postreel/functions/domain/format';
 import { SECTION_LABELS } from '@postreel/functions/domain/labels';
-import { selectNow, selectToday } from '../../store/clock/clockSlice';
+import { filterEntriesByRange, sumMinutes } from '@postreel/functions/domain/workHours/totals';
+import { getLocalDate, selectNow, selectToday } from '../../store/clock/clockSlice';
 import { useCheckedOutAssets } from '../../store/dataCentre/useCheckedOutAssets';
 import { selectActiveProjectIds } from '../../store/projects/selectors';
+import { useReportHistory } from '../../store/reports/useReportHistory';
 import { useRoomUsage } from '../../store/schedules/useRoomUsage';
 import { useTodayLogCount } from '../../store/teamLog/useTodayLogCount';
+import { selectOwnEntries } from '../../store/workHours/selectors';
 import { useRunningTimer } from '../../store/workHours/useRunningTimer';
 import { StudioTile } from './StudioTile';
 
@@ -44,14 +47,22 @@ const SchedulesTile = () => {
   );
 };
 
+function selectWeekMinutes(state) {
+  const from = getWeekStart(selectToday(state));
+  return sumMinutes(filterEntriesByRange(selectOwnEntries(state), { from, to: addDays(from, 6) }));
+}
+
 const WorkHoursTile = () => {
   const timer = useRunningTimer();
   const now = useSelector(selectNow);
+  const weekMinutes = useSelector(selectWeekMinutes);
+  const totalText =
+    weekMinutes > 0 ? `${formatMinutes(weekMinutes)} this week` : 'Timer and totals';
   const minutes = timer && Math.max(Math.floor((now - timer.startedAt) / MINUTE_MS), 0);
   return (
     <StudioTile
       title={SECTION_LABELS.work_hours}
-      subtitle={timer ? `Running · ${formatMinutes(minutes)}` : 'Timer and totals'}
+      subtitle={timer ? `Running · ${formatMinutes(minutes)}` : totalText}
       icon="timer"
       tone="success"
       routeName="WorkHours"
@@ -86,6 +97,24 @@ const PostReportTile = () => {
       icon="summarize"
       tone="danger"
       routeName="PostReport"
+    />
+  );
+};
+
+export const ReportsTile = () => {
+  const today = useSelector(selectToday);
+  const [latestReport] = useReportHistory().reports;
+  return (
+    <StudioTile
+      title="Reports"
+      subtitle={
+        latestReport
+          ? `Last export ${formatDate(getLocalDate(latestReport.createdAt), today)}`
+          : 'Preview and share'
+      }
+      icon="ios-share"
+      tone="neutral"
+      routeName="Reports"
     />
   );
 };
