@@ -11,6 +11,11 @@ export function convertToHours(minutes) {
   return Math.round((minutes / 60) * 100) / 100;
 }
 
+/** "2 h 15 min", or "117.5 h" for a total too long for a tile. */
+export function formatHoursFigure(minutes) {
+  return minutes < 10 * 60 ? formatMinutes(minutes) : `${Number((minutes / 60).toFixed(1))} h`;
+}
+
 /** `{ id, label, minutes }` for each value of `field`, the largest first. */
 export function listLabelledTotals(entries, field, labelsById) {
   return listTotalsBy(entries, field).map(total => ({
@@ -27,18 +32,23 @@ export function listHoursBars(totals) {
   }));
 }
 
-function buildFigures(entries, { personTotals, projectTotals }) {
+function buildFigures(entries, personTotals) {
+  const minutes = sumMinutes(entries);
   const dayCount = new Set(entries.map(entry => entry.date)).size;
   const figures = [
     {
       label: 'Total time',
-      value: formatMinutes(sumMinutes(entries)),
+      value: formatHoursFigure(minutes),
       caption: formatCount(entries.length, 'entry', 'entries'),
       tone: 'info',
     },
     { label: 'Days worked', value: String(dayCount), caption: 'with time logged' },
     { label: 'People', value: String(personTotals.length), caption: 'logged time' },
-    { label: 'Projects', value: String(projectTotals.length), caption: 'worked on' },
+    {
+      label: 'Daily average',
+      value: formatHoursFigure(Math.round(minutes / (dayCount || 1))),
+      caption: 'on days worked',
+    },
   ];
   return { type: 'figures', figures };
 }
@@ -99,7 +109,7 @@ export function buildHoursReport(projectRecords, { namesByUid }) {
   const entries = sortBy(namedEntries, ({ date, personName }) => `${date}${personName}`);
   const personTotals = listLabelledTotals(entries, 'uid', namesByUid);
   const projectTotals = listLabelledTotals(entries, 'projectId', namesByProjectId);
-  const figures = buildFigures(entries, { personTotals, projectTotals });
+  const figures = buildFigures(entries, personTotals);
   return {
     projectIds: [...new Set(entries.map(entry => entry.projectId))],
     blocks: [

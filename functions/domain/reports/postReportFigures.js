@@ -1,4 +1,5 @@
-import { formatCount, formatMinutes, formatSize } from '../format.js';
+import { formatCount, formatSize } from '../format.js';
+import { formatHoursFigure } from './buildHoursReport.js';
 
 /** Each figure has the `id` of the part of `calculatePostReport`'s result that it shows. */
 export function listPostReportFigures({
@@ -20,9 +21,9 @@ export function listPostReportFigures({
     },
     {
       id: 'deliveries',
-      label: 'Deliveries accepted',
+      label: 'Deliveries',
       value: `${deliveries.acceptedCount} of ${deliveries.totalCount}`,
-      caption: `${deliveries.overdueCount} overdue`,
+      caption: `accepted, ${deliveries.overdueCount} overdue`,
     },
     {
       id: 'tasks',
@@ -39,7 +40,7 @@ export function listPostReportFigures({
     hours && {
       id: 'hours',
       label: hours.label,
-      value: formatMinutes(hours.minutes),
+      value: formatHoursFigure(hours.minutes),
       caption: formatCount(hours.personTotals.length, 'person', 'people'),
     },
     storage && {

@@ -36,7 +36,7 @@ export function buildDeadlineFigure({ project, remainingDayCount }) {
   if (remainingDayCount < 0) {
     return { ...figure, value: `${dayText} late`, tone: 'danger' };
   }
-  return { ...figure, value: remainingDayCount === 0 ? 'Today' : `In ${dayText}` };
+  return { ...figure, value: ['Today', 'Tomorrow'][remainingDayCount] ?? `In ${dayText}` };
 }
 
 export function formatPeriodChange(change) {

@@ -39,12 +39,12 @@ const ProjectRow = ({ project }) => {
         <Text variant="caption" color="muted" numberOfLines={1}>
           {joinParts(project.kind, project.client)}
         </Text>
-        <Text variant="caption" color="muted">
-          {joinParts(
-            deliveries.length > 0 && `${acceptedCount} of ${deliveries.length} accepted`,
-            formatCount(tasks.filter(isTaskOpen).length, 'open task'),
+        <View className="flex-row flex-wrap gap-x-2.5 pt-0.5">
+          {deliveries.length > 0 && (
+            <Text variant="small">{`${acceptedCount} of ${deliveries.length} accepted`}</Text>
           )}
-        </Text>
+          <Text variant="small">{formatCount(tasks.filter(isTaskOpen).length, 'open task')}</Text>
+        </View>
       </View>
       <ProgressRing percent={percent} label="Progress" />
     </Card>

@@ -41,7 +41,8 @@ export const HistoryRow = ({ report }) => {
   const { icon, tone } = REPORT_TYPE_DETAILS[report.type];
   const title = joinParts(REPORT_TYPE_LABELS[report.type], report.format.toUpperCase());
   const subject = report.projectId === NO_PROJECT ? ALL_PROJECTS_LABEL : project?.name;
-  const description = joinParts(subject, formatDateRange(report, today));
+  const period = formatDateRange(report, today);
+  const description = joinParts(subject, period);
 
   const runAction = async action => {
     setIsBusy(true);
@@ -71,11 +72,14 @@ export const HistoryRow = ({ report }) => {
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {description}
+          <Text variant="caption" numberOfLines={1}>
+            {subject}
           </Text>
           <Text variant="small" color="muted">
-            {joinParts(formatInstant(report.createdAt, today), !report.rowCount && NO_DATA_TEXT)}
+            {joinParts(period, !report.rowCount && NO_DATA_TEXT)}
+          </Text>
+          <Text variant="small" color="muted">
+            {`Exported ${formatInstant(report.createdAt, today)}`}
           </Text>
         </View>
         {isBusy ? (

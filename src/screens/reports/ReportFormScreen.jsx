@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { addDays } from '@postreel/functions/domain/dates';
 import { joinParts } from '@postreel/functions/domain/format';
 import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { canCoordinate, hasReportAction } from '@postreel/functions/domain/permissions';
@@ -24,7 +23,7 @@ import { selectMember } from '../../store/members/selectors';
 import { selectProjects } from '../../store/projects/selectors';
 import { selectProjectRange } from '../../store/reports/selectors';
 import { getMonthRange } from '../../utils/dateRanges';
-import { PeriodField } from './PeriodField';
+import { getLastSevenDays, PeriodField } from './PeriodField';
 import { REPORT_TYPE_DETAILS } from './reportTypes';
 
 /** Includes archived projects, whose hours and deliveries can still be reported. */
@@ -46,7 +45,7 @@ function useReportProjectOptions() {
 
 function getDefaultRange(type, today, projectRange) {
   if (type === 'project_status') {
-    return { from: addDays(today, -6), to: today };
+    return getLastSevenDays(today);
   }
   return (type !== 'hours' && projectRange) || getMonthRange(today);
 }
@@ -83,7 +82,7 @@ export const ReportFormScreen = ({ navigation, route }) => {
       <TextField
         name="note"
         label="Covering note"
-        hint="Opens the PDF and the shared text."
+        hint="Shown at the top of the PDF and the shared text."
         isOptional
         multiline
       />

@@ -32,10 +32,11 @@ const TypeCard = ({ type, onPress }) => {
 
 export const ReportsScreen = ({ navigation, route }) => {
   const member = useSelector(selectMember);
-  const project = useSelector(state => selectProject(state, route.params?.projectId));
+  const projectId = route.params?.projectId;
+  const project = useSelector(state => selectProject(state, projectId));
   const { reports, status } = useReportHistory();
 
-  const openForm = type => navigation.navigate('ReportForm', { type, projectId: project?.id });
+  const openForm = type => navigation.navigate('ReportForm', { type, projectId });
 
   const header = (
     <View className="gap-2 pb-1">
@@ -51,7 +52,7 @@ export const ReportsScreen = ({ navigation, route }) => {
   return (
     <Screen title={project ? `Reports · ${project.name}` : 'Reports'}>
       <List
-        items={project ? reports.filter(report => report.projectId === project.id) : reports}
+        items={projectId ? reports.filter(report => report.projectId === projectId) : reports}
         renderItem={({ item }) => <HistoryRow key={item.id} report={item} />}
         header={header}
         placeholder={

@@ -13,19 +13,22 @@ const LABELLED_COLUMNS = ['Due', 'Sent'];
 const TableRow = ({ columns, cells }) => {
   const lastCell = cells[cells.length - 1];
   const hasTrailingCell = Boolean(lastCell.tone) || columns[cells.length - 1].align === 'right';
-  const details = cells
-    .map((cell, index) => {
-      const { label } = columns[index];
-      return cell && LABELLED_COLUMNS.includes(label) ? `${label} ${cell}` : cell;
-    })
-    .slice(1, hasTrailingCell ? -1 : undefined);
+  const details = columns
+    .map(({ label }, index) => ({ label, text: cells[index] }))
+    .slice(1, hasTrailingCell ? -1 : undefined)
+    .filter(({ text }) => text !== '');
+  const isLabelled = ({ label }) => LABELLED_COLUMNS.includes(label);
+  const detailLines = [
+    joinParts(...details.filter(detail => !isLabelled(detail)).map(({ text }) => text)),
+    joinParts(...details.filter(isLabelled).map(({ label, text }) => `${label} ${text}`)),
+  ].filter(Boolean);
   return (
     <View className="flex-row items-center gap-3 py-2">
       <View className="flex-1">
         <Text variant="strong">{cells[0]}</Text>
-        {details.some(Boolean) && (
+        {detailLines.length > 0 && (
           <Text variant="caption" color="muted">
-            {joinParts(...details)}
+            {detailLines.join('\n')}
           </Text>
         )}
       </View>

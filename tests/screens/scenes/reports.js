@@ -45,6 +45,16 @@ export const scenes = [
   buildPreviewScene('status', /^Project status/, 'Overall progress', page =>
     fillField(page, 'Covering note', 'Episodes 1 and 2 are through QC.'),
   ),
+  {
+    name: 'episodes',
+    path: SERIES_PATH,
+    prepare: async page => {
+      await tapButton(page, /^Project status/);
+      await tapButton(page, 'Preview');
+      await page.getByText('Progress by episode').evaluate(node => node.scrollIntoView());
+    },
+    readyText: 'Episode 3',
+  },
   buildPreviewScene('deliveries', /^Deliveries/, 'awaiting a reply'),
   buildPreviewScene('hours', /^Hours/, 'Total time'),
   buildPreviewScene('no-data', /^Hours/, 'No data', page => pickDate(page, 'To', '2020-01-31')),
