@@ -24,6 +24,14 @@ const TASKS = [
   ['film', 'tara', 'Check the M&E for dialogue', 6, 'normal', 'todo'],
 ];
 
+const SOURCES_BY_TITLE = {
+  'Add the tobacco warning at 00:31:02': {
+    type: 'delivery',
+    deliveryId: 'monsoon-tapes-ep3-imf',
+    noteId: 'note-1',
+  },
+};
+
 async function addTask({ studio, users, projects }, row, index) {
   const [projectKey, userKey, title, dueDayCount, priority, status, episodeNumber] = row;
   const projectId = projects[projectKey].id;
@@ -36,7 +44,7 @@ async function addTask({ studio, users, projects }, row, index) {
     assigneeUid: users[userKey].uid,
     dueDate: dueDayCount === null ? null : getRelativeDate(dueDayCount),
     priority,
-    source: null,
+    source: SOURCES_BY_TITLE[title] ?? null,
   };
   const author = userKey === 'meera' && index < 2 ? users.kabir : users.meera;
   const occurredAt = Date.now() - (30 + index * 5) * HOUR_MS;

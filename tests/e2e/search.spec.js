@@ -1,5 +1,5 @@
 import { addProject } from '../../dev/studio/addProject.js';
-import { fillField, getSheet, getVisibleText, tapButton } from './actions.js';
+import { fillField, getSheet, tapButton } from './actions.js';
 import { expect, test } from './fixtures.js';
 
 test('acceptance 12: a search lists only permitted projects', async ({ studio, openDevice }) => {
@@ -35,12 +35,12 @@ test('acceptance 12: an opened result heads Recent projects', async ({ studio, o
 });
 
 test('an action asks for the project that it needs', async ({ studio, openDevice }) => {
-  await addProject(studio, { name: 'Kaveri Road' });
+  await addProject(studio, { name: 'Kaveri Road', client: 'Red Earth Pictures' });
   const page = await openDevice(studio.admin, '/search');
 
   await fillField(page, 'Search', 'new deliv');
   await tapButton(page, 'New delivery');
   await getSheet(page, 'which project?').getByRole('radio', { name: 'Kaveri Road' }).click();
 
-  await expect(getVisibleText(page, 'Recipient')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Recipient' })).toHaveValue('Red Earth Pictures');
 });

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
+import { groupBy } from '@postreel/functions/domain/arrays';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { useAttentionItems } from '../../store/attention/useAttentionItems';
-import { groupBy } from '../../utils/arrays';
 import { AttentionRow } from './AttentionRow';
 
 const RISK_LABELS = {

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { DAY_MS } from '@postreel/functions/domain/dates';
 import { buildDelivery } from '@postreel/functions/domain/deliveries/buildDelivery';
 import { buildProjectPayload } from '../../../dev/studio/builders';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryServer } from '../../../tests/support/memory/createMemoryServer';
 import { addTask } from '../../../tests/support/tasks';
+import { getLocalDate } from '../../store/clock/clockSlice';
 
 const project = { id: 'series' };
 let server;
@@ -15,6 +18,8 @@ beforeEach(async () => {
   await admin.applyMutation('createProject', buildProjectPayload({ projectId: project.id }));
   await addTask(admin, project, admin, { title: 'Grade reel 4', dueDate: '2020-01-01' });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('Home counts a due task', async () => {
   renderApp(server, admin);
@@ -42,6 +47,30 @@ test('Home shows its last count and attention items while stored tasks load', as
   expect(await screen.findByRole('button', { name: 'My tasks due: 1' })).toBeOnTheScreen();
   expect(screen.getByText('Grade reel 4')).toBeOnTheScreen();
   await act(async () => loadTasks());
+});
+
+test('Home counts a task that fell due while the app was in the background', async () => {
+  const tomorrow = Date.now() + DAY_MS;
+  await addTask(admin, project, admin, { dueDate: getLocalDate(tomorrow) });
+  AppState.addEventListener.mockClear();
+  renderApp(server, admin);
+  await screen.findByRole('button', { name: 'My tasks due: 1' });
+
+  const getRealNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + DAY_MS);
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, onChange]) => onChange('active')),
+  );
+
+  expect(await screen.findByRole('button', { name: 'My tasks due: 2' })).toBeOnTheScreen();
+});
+
+test('Search offers a member none of the coordinator’s actions', async () => {
+  renderApp(server, await server.addMember({ sections: ['work_hours'] }), { path: 'search' });
+
+  await screen.findByRole('button', { name: 'Log hours' });
+
+  expect(screen.queryByRole('button', { name: 'New delivery' })).toBeNull();
 });
 
 test('Home explains an empty list of projects to a member', async () => {

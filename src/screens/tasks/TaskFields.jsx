@@ -1,27 +1,15 @@
-import { useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { TASK_PRIORITY_LABELS } from '@postreel/functions/domain/tasks/schemas';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
+import { NodeField } from '../../components/form/NodeField';
 import { getLabelOptions, useProjectOptions, useTeamOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { selectProject } from '../../store/projects/selectors';
-import { selectDocuments } from '../../store/sync/selectors';
-import { sortBy } from '../../utils/arrays';
 
 const PRIORITY_OPTIONS = getLabelOptions(TASK_PRIORITY_LABELS);
-
-function buildNodeOptions(nodes) {
-  const titlesById = new Map(nodes.map(node => [node.id, node.title]));
-  const options = sortBy(nodes, node => node.number ?? 0).map(node => ({
-    value: node.id,
-    label: node.title,
-    description: titlesById.get(node.parentId),
-  }));
-  return sortBy(options, option => option.description ?? '');
-}
 
 export const TaskFields = ({ canChangeProject }) => {
   const store = useStore();
@@ -29,12 +17,10 @@ export const TaskFields = ({ canChangeProject }) => {
   const projectId = useWatch({ name: 'projectId' });
   const projectOptions = useProjectOptions();
   const teamOptions = useTeamOptions(projectId);
-  const nodes = useSelector(state => selectDocuments(state, 'nodes', projectId));
-  const nodeOptions = useMemo(() => buildNodeOptions(nodes), [nodes]);
 
   const handleProjectChange = nextProjectId => {
     if (nextProjectId !== projectId) {
-      setValue('nodeId', null);
+      setValue('nodeId', nextProjectId);
     }
     const { memberIds } = selectProject(store.getState(), nextProjectId);
     if (!memberIds.includes(getValues('assigneeUid'))) {
@@ -53,15 +39,7 @@ export const TaskFields = ({ canChangeProject }) => {
           onChange={handleProjectChange}
         />
       )}
-      {nodeOptions.length > 0 && (
-        <SelectField
-          name="nodeId"
-          label="Episode"
-          placeholder="Whole project"
-          options={nodeOptions}
-          isOptional
-        />
-      )}
+      <NodeField projectId={projectId} />
       <SelectField
         name="assigneeUid"
         label="Assignee"

@@ -4,23 +4,22 @@ import { createId } from '@postreel/functions/domain/ids';
 import { idSchema } from '@postreel/functions/domain/schemas';
 import { taskFieldsSchema } from '@postreel/functions/domain/tasks/schemas';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { showToast } from '../../components/toasts';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { selectRefusedEntries } from '../../store/sync/outboxSlice';
 import { selectDocument } from '../../store/sync/selectors';
-import { discardEntry, submitMutation } from '../../store/sync/thunks';
+import { submitMutation } from '../../store/sync/thunks';
 import { TaskFields } from './TaskFields';
 import { useProjectTaskStatus } from './useProjectTaskStatus';
 
-// The form holds null for "no episode", which a task stores as its project's id.
-const formSchema = taskFieldsSchema.extend({ projectId: idSchema, nodeId: idSchema.nullable() });
+const formSchema = taskFieldsSchema.extend({ projectId: idSchema });
 
 function getDefaultValues({ projectId, nodeId, title, assigneeUid, dueDate, priority }) {
   return {
     title: title ?? '',
     projectId: projectId ?? null,
-    nodeId: nodeId && nodeId !== projectId ? nodeId : null,
+    nodeId: nodeId ?? projectId ?? null,
     assigneeUid: assigneeUid ?? null,
     dueDate: dueDate ?? null,
     priority: priority ?? 'normal',
@@ -29,19 +28,16 @@ function getDefaultValues({ projectId, nodeId, title, assigneeUid, dueDate, prio
 
 const NewTaskForm = ({ navigation, projectId, initialValues, refusedEntryId }) => {
   const dispatch = useDispatch();
-  const refusedEntry = useSelector(selectRefusedEntries).find(({ id }) => id === refusedEntryId);
+  const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
   const [taskId] = useState(createId);
-  const [draft] = useState(refusedEntry?.payload ?? { projectId, ...initialValues });
+  const [draft] = useState(payload ?? { projectId, ...initialValues });
   const source = draft.source ?? null;
   const form = useValidatedForm({
     schema: formSchema,
     defaultValues: getDefaultValues(draft),
     onSubmit: async values => {
-      const nodeId = values.nodeId ?? values.projectId;
-      await dispatch(submitMutation('createTask', { ...values, taskId, nodeId, source }));
-      if (refusedEntry) {
-        await dispatch(discardEntry(refusedEntry.id));
-      }
+      await dispatch(submitMutation('createTask', { ...values, taskId, source }));
+      await discardRefusedEntry();
       navigation.goBack();
       showToast('Task assigned');
     },
@@ -59,11 +55,7 @@ const EditTaskForm = ({ navigation, task }) => {
   const form = useValidatedForm({
     schema: formSchema,
     defaultValues: getDefaultValues(task),
-    onSubmit: async (values, changedFields) => {
-      const fields = {
-        ...changedFields,
-        ...(changedFields.nodeId === null && { nodeId: projectId }),
-      };
+    onSubmit: async (values, fields) => {
       if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateTask', { projectId, taskId, fields }));
       }

@@ -145,7 +145,7 @@ const ACTIONS = [
     routeName: 'Import',
     params: { kind: 'drives' },
     needsProject: true,
-    isPermitted: member => canCoordinate(member) && hasSection(member, 'data_centre'),
+    isPermitted: member => hasSection(member, 'data_centre'),
   },
   {
     title: 'Invite someone',
@@ -158,7 +158,7 @@ const ACTIONS = [
     title: 'Contact support',
     keywords: 'help ticket',
     icon: 'support-agent',
-    routeName: 'Support',
+    routeName: 'TicketForm',
   },
 ];
 

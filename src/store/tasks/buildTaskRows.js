@@ -1,3 +1,4 @@
+import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import {
   createDueGroupClassifier,
   DUE_GROUP_LABELS,
@@ -5,7 +6,6 @@ import {
   isTaskOpen,
   isTaskOverdue,
 } from '@postreel/functions/domain/tasks/rules';
-import { groupBy, sortBy } from '../../utils/arrays';
 
 function buildTaskRow(task) {
   return { id: task.id, type: 'task', task };

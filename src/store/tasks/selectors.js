@@ -1,17 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import {
   canSetTaskStatus,
   isTaskDue,
   isTaskOpen,
   isTaskOverdue,
 } from '@postreel/functions/domain/tasks/rules';
-import { groupBy, sortBy } from '../../utils/arrays';
 import { selectToday } from '../clock/clockSlice';
 import { selectMember } from '../members/selectors';
-import { selectActiveDocuments, selectProject } from '../projects/selectors';
+import { selectIsProjectActive, selectNode } from '../projects/nodeSelectors';
+import { selectActiveDocuments } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
-import { selectDocument } from '../sync/selectors';
 
 const selectActiveTasks = state => selectActiveDocuments(state, 'tasks');
 
@@ -47,8 +47,7 @@ export const selectWorkloads = createSelector(
 
 /** Null for a task that belongs to the whole project. */
 export const selectTaskNode = (state, { nodeId, projectId }) =>
-  selectDocument(state, 'nodes', nodeId, projectId);
+  selectNode(state, projectId, nodeId);
 
 export const selectCanSetTaskStatus = (state, task) =>
-  canSetTaskStatus(selectMember(state), task) &&
-  selectProject(state, task.projectId)?.status !== 'archived';
+  canSetTaskStatus(selectMember(state), task) && selectIsProjectActive(state, task.projectId);

@@ -1,4 +1,5 @@
 import { createStudio } from '../../../dev/studio/createStudio.js';
+import { createUserWithLongTitles } from '../../support/createUserWithLongTitles.js';
 
 export const scenes = [
   { name: 'admin', readyText: 'was rejected' },
@@ -13,6 +14,7 @@ export const scenes = [
     user: async () => (await createStudio()).addMember(),
     readyText: 'No projects yet',
   },
+  { name: 'long-titles', user: createUserWithLongTitles, readyText: 'Task 2 days overdue' },
   { name: 'attention', path: '/attention', readyText: 'was rejected' },
   { name: 'activity', path: '/projects/monsoon-tapes/activity', readyText: 'Kabir Shah' },
 ];

@@ -1,4 +1,5 @@
 import { tapButton } from '../../e2e/actions.js';
+import { createUserWithLongTitles } from '../../support/createUserWithLongTitles.js';
 
 const TASK_PATH = '/projects/monsoon-tapes/tasks/demo-task-11';
 
@@ -18,5 +19,6 @@ export const scenes = [
     prepare: page => tapButton(page, 'Reassign'),
     readyText: 'Kabir Shah',
   },
+  { name: 'long-titles', path: '/tasks', user: createUserWithLongTitles, readyText: '2 days' },
   { name: 'form', path: '/tasks/new?projectId=monsoon-tapes', readyText: 'Monsoon Tapes' },
 ];
