@@ -150,6 +150,23 @@ test('a new message does not move a reader who has scrolled up', async ({
   await expect(getMessage(page, 'One more')).toBeInViewport();
 });
 
+test('a reader at the end stays there when the list shrinks and when a long message arrives', async ({
+  studio,
+  chat,
+  openDevice,
+}) => {
+  await addMessages(studio, buildMessageSeries({ ...chat.fields, count: 20 }));
+  const page = await openDevice(chat.nila, chat.path);
+  await sendMessage(page, 'Latest');
+  await expect(getMessage(page, 'Latest')).toContainText('· Sent');
+
+  await page.setViewportSize({ width: 390, height: 520 });
+  await expect(getMessage(page, 'Latest')).toBeInViewport({ ratio: 0.9 });
+  await addMessages(studio, [buildMessage({ ...chat.fields, text: 'Shot list\n'.repeat(10) })]);
+
+  await expect(getMessage(page, 'Shot list')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a quote whose original is 300 messages back loads, scrolls and highlights it', async ({
   studio,
   chat,

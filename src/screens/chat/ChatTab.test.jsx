@@ -25,7 +25,9 @@ async function openChat() {
 }
 
 const typeText = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async name => {
+  fireEvent.press(await screen.findByRole('button', { name }));
+};
 const listRenderedTexts = () => [
   ...new Set(MessageBubble.mock.calls.map(([{ message }]) => message.text)),
 ];
@@ -109,6 +111,7 @@ test('a photo uploads from the app’s own copy, not from the picker’s tempora
 });
 
 test('a web address is a link, and a file name is not', async () => {
+  Linking.openURL.mockResolvedValue(true);
   storeMessages([
     buildMessage({ ...FIELDS, text: 'final.mov is at www.harbour.example.com/ep3.' }),
   ]);

@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { IconButton } from '../../../components/IconButton';
 import { Placeholder } from '../../../components/Placeholder';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { selectUnreadMessageCount } from '../../../store/chat/selectors';
 import { useMessageRange } from '../../../store/chat/useMessageRange';
 import { getRowLayout } from './getRowLayout';
+import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import { PageLoader } from './PageLoader';
 import { useMessageTarget } from './useMessageTarget';
@@ -22,30 +20,21 @@ const FOLLOW_LATEST = {
 };
 const CONTENT_PADDING = { paddingBottom: 8 };
 
-const JumpButton = ({ projectId, onPress }) => {
-  const unreadCount = useSelector(state => selectUnreadMessageCount(state, projectId));
-  return (
-    <View className="absolute bottom-3 right-3 rounded-full border border-border bg-surface shadow-lg">
-      <IconButton
-        icon="keyboard-double-arrow-down"
-        label="Jump to latest"
-        badgeCount={unreadCount}
-        onPress={onPress}
-      />
-    </View>
-  );
-};
-
 /** `ref` receives `{ scrollToLatest }`. */
 export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress }) => {
   const range = useMessageRange(projectId);
   const { status, messages, rangeKey, older, newer } = range;
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   const [loadedRangeKey, setLoadedRangeKey] = useState(null);
   const [lastVisibleId, setLastVisibleId] = useState(null);
   const divider = useUnreadDivider(projectId, messages, isFocused);
   const isListLoaded = loadedRangeKey === rangeKey;
-  const { targetIndex, showMessage } = useMessageTarget({ range, listRef, isListLoaded });
+  const { targetIndex, showMessage, clearTarget } = useMessageTarget({
+    range,
+    listRef,
+    isListLoaded,
+  });
   const lastVisibleIndex = messages.findLastIndex(({ id }) => id === lastVisibleId);
   useReadReceipt({ projectId, messages, lastVisibleIndex, isFocused });
 
@@ -57,6 +46,7 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
   }, [canShowMessage, messageId, showMessage]);
 
   const scrollToLatest = () => {
+    clearTarget();
     if (newer.hasMore) {
       range.includeLatest();
     } else {
@@ -64,6 +54,15 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
     }
   };
   useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  // Viewability is reported with a delay, so it still describes the list before the keyboard opened.
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    const isAtEnd = !newer.hasMore && lastVisibleIndex === messages.length - 1;
+    if (layout.height < heightRef.current && isAtEnd && targetIndex < 0) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+    heightRef.current = layout.height;
+  };
 
   const handleViewableItems = useCallback(
     ({ viewableItems }) => setLastVisibleId(viewableItems.at(-1)?.item.id),
@@ -89,7 +88,7 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
   const isScrolledUp =
     newer.hasMore || (lastVisibleIndex >= 0 && lastVisibleIndex < messages.length - 2);
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         key={rangeKey}
         ref={listRef}

@@ -34,15 +34,27 @@ export function useMessageTarget({ range, listRef, isListLoaded }) {
     }
   }, []);
 
+  // A chat that catches up with the server may restart its history without the target.
+  const missingId = target && targetIndex < 0 ? target.id : null;
   useEffect(() => {
-    if (!canScroll) {
-      return undefined;
+    if (missingId) {
+      showMessage(missingId);
     }
-    const index = rangeRef.current.messages.findIndex(({ id }) => id === target.id);
-    listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
-    const timer = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [canScroll, target, listRef, isMotionReduced]);
+  }, [missingId, showMessage]);
 
-  return { targetIndex, showMessage };
+  // Messages that load around the target move it, so the scroll repeats while it is highlighted.
+  const messageCount = range.messages.length;
+  useEffect(() => {
+    if (canScroll) {
+      const options = { index: targetIndex, viewPosition: 0.5, animated: !isMotionReduced };
+      listRef.current.scrollToIndex(options);
+    }
+  }, [canScroll, target, targetIndex, messageCount, listRef, isMotionReduced]);
+
+  useEffect(() => {
+    const timer = canScroll ? setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS) : null;
+    return () => clearTimeout(timer);
+  }, [canScroll, target]);
+
+  return { targetIndex, showMessage, clearTarget: () => setTarget(null) };
 }
