@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { buildDelete, buildUpdate } from '../changes.js';
-import { idSchema, normalizeName, parseOrRefuse } from '../schemas.js';
+import { idSchema, parseOrRefuse } from '../schemas.js';
+import { subtractNames } from './departments.js';
 import { loadDepartmentScope } from './departmentScope.js';
 import {
   buildInitialProgress,
@@ -15,14 +16,10 @@ import {
   MAX_NODE_COUNT,
 } from './schemas.js';
 
-function includesName(names, name) {
-  return names.map(normalizeName).includes(normalizeName(name));
-}
-
 /** Returns the names that stay and those that are new. Throws if they are too many together. */
 function applyNameChanges(names, { addedNames, removedNames }) {
-  const keptNames = names.filter(name => !includesName(removedNames, name));
-  const newNames = addedNames.filter(name => !includesName(keptNames, name));
+  const keptNames = subtractNames(names, removedNames);
+  const newNames = subtractNames(addedNames, keptNames);
   parseOrRefuse(departmentsSchema, [...keptNames, ...newNames]);
   return { keptNames, newNames };
 }

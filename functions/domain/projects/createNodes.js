@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { buildDelete, buildUpdate } from '../changes.js';
 import { Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
+import { assertRecordCount, buildContentCreates, contentsShape } from '../templates/contents.js';
 import { loadManagedProject, loadNode } from './access.js';
 import {
   assertUniqueNumbers,
@@ -18,14 +19,23 @@ import {
   listProgress,
 } from './progressRecords.js';
 import {
+  departmentsSchema,
   MAX_NODE_BATCH_SIZE,
   MAX_NODE_COUNT,
-  newNodeSchema,
+  nodeFieldsSchema,
   NODE_TYPES,
   PROGRESS_DESTINATIONS,
 } from './schemas.js';
 
 export const MAIN_BRANCH_TITLE = 'Main';
+
+/** Without `departments`, the node starts with the project's. */
+export const newNodeSchema = z.strictObject({
+  nodeId: idSchema,
+  ...nodeFieldsSchema.shape,
+  departments: departmentsSchema.optional(),
+  ...contentsShape,
+});
 
 function assertPlacement({ type, parentId, nodes: newNodes }, parent, nodes) {
   if (parentId && (type !== 'episode' || parent?.type !== 'branch')) {
@@ -112,11 +122,15 @@ export const createNodes = {
     const nodeCreates = payload.nodes.flatMap((newNode, index) => {
       const { nodeId: id, title, number, dueDate, departments = project.departments } = newNode;
       const movedRecords = destination === 'first_node' && index === 0 ? ownerProgress : [];
-      return buildNodeCreates(
-        { id, projectId, parentId, type, title, number, dueDate },
-        mergeProgress(buildInitialProgress(departments, leadRecords), movedRecords),
-      );
+      return [
+        ...buildNodeCreates(
+          { id, projectId, parentId, type, title, number, dueDate },
+          mergeProgress(buildInitialProgress(departments, leadRecords), movedRecords),
+        ),
+        ...buildContentCreates(context, id, newNode),
+      ];
     });
+    assertRecordCount(nodeCreates);
     const nodeCount = payload.nodes.length;
     const subject = nodeCount > 1 ? formatNodeCount(nodeCount, type) : payload.nodes[0].title;
     return {

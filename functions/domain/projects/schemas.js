@@ -4,16 +4,19 @@ import {
   createTextSchema,
   dateSchema,
   hasUniqueNames,
-  idSchema,
 } from '../schemas.js';
 
 export const PROJECT_KINDS = ['Film', 'Series', 'TVC', 'Animation'];
 export const PROJECT_STATUSES = ['planning', 'in_post', 'delivered', 'archived'];
 export const MAX_DEPARTMENT_COUNT = 20;
+export const MAX_DEPARTMENT_NAME_LENGTH = 40;
 export const MAX_NODE_COUNT = 300;
 export const MAX_TEAM_SIZE = 200;
 
-export const departmentNameSchema = createTextSchema(40, 'Enter a department name');
+export const departmentNameSchema = createTextSchema(
+  MAX_DEPARTMENT_NAME_LENGTH,
+  'Enter a department name',
+);
 
 export const departmentsSchema = z
   .array(departmentNameSchema)
@@ -49,9 +52,3 @@ export const MAX_NODE_BATCH_SIZE = 100;
 
 /** Where the progress of a project or branch goes when it gets its first nodes. */
 export const PROGRESS_DESTINATIONS = ['main_branch', 'first_node', 'discard'];
-
-export const newNodeSchema = z.strictObject({
-  nodeId: idSchema,
-  ...nodeFieldsSchema.shape,
-  departments: departmentsSchema.optional(),
-});

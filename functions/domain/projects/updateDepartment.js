@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { buildUpdate } from '../changes.js';
 import { createNotFoundRefusal, Refusal } from '../Refusal.js';
-import { idSchema, normalizeName } from '../schemas.js';
+import { idSchema } from '../schemas.js';
 import { assertTeamMember, loadMember } from './access.js';
+import { isSameName } from './departments.js';
 import { buildProgressUpdates, loadDepartmentScope } from './departmentScope.js';
 import { findDepartment } from './progressRecords.js';
 import { departmentNameSchema } from './schemas.js';
@@ -12,10 +13,6 @@ const departmentKeyShape = {
   nodeId: idSchema,
   department: departmentNameSchema,
 };
-
-function isSameName(left, right) {
-  return normalizeName(left) === normalizeName(right);
-}
 
 function buildDepartmentUpdates(targets, department, fields) {
   return targets.flatMap(target =>

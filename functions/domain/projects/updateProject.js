@@ -8,7 +8,10 @@ import { assertDateOrder, describeProjectFields } from './createProject.js';
 import { getNodePercent } from './progress.js';
 import { projectFieldsSchema } from './schemas.js';
 
-export const DATED_COLLECTIONS = ['nodes', 'deliveries', 'tasks'];
+/** Departments change through `changeDepartments`. */
+export const projectChangesSchema = projectFieldsSchema.omit({ departments: true }).partial();
+
+const DATED_COLLECTIONS = ['nodes', 'deliveries', 'tasks'];
 
 /** The unfinished records of one project that have a due date, each `{ collection, record }`. */
 export function getOpenDatedRecords({ nodes, deliveries, tasks }) {
@@ -50,7 +53,7 @@ function summarizeUpdate(project, fields, shiftCount) {
 export const updateProject = {
   schema: z.strictObject({
     projectId: idSchema,
-    fields: projectFieldsSchema.omit({ departments: true }).partial(),
+    fields: projectChangesSchema,
     shouldShiftDates: z.boolean().optional(),
   }),
   describe: ({ fields }) => ({ title: 'Edited project', fields: describeProjectFields(fields) }),

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatDate, joinParts } from '@postreel/functions/domain/format';
+import { isProjectInProgress } from '@postreel/functions/domain/attention/risks';
+import {
+  formatCount,
+  formatDate,
+  formatDueDate,
+  joinParts,
+} from '@postreel/functions/domain/format';
 import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -11,13 +17,27 @@ import { ProjectCover } from '../../components/ProjectCover';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
-import { selectProjectPercent } from '../../store/projects/selectors';
+import { selectProjectSummary } from '../../store/projects/listSelectors';
 import { PROJECT_STATUS_TONES } from '../../theme/tones';
+
+/** The delivery date, or the accepted deliveries when the pill already shows that date. */
+function formatDeliveryLine(project, { highlight, acceptedCount, deliveryCount }, today) {
+  if (deliveryCount > 0 && highlight?.label === formatDueDate(project.deliveryDate, today)) {
+    return `${acceptedCount} of ${deliveryCount} accepted`;
+  }
+  const dateText = formatDate(project.deliveryDate, today);
+  return isProjectInProgress(project) ? `Delivers ${dateText}` : `Delivery date ${dateText}`;
+}
 
 export const ProjectCard = ({ project }) => {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
-  const percent = useSelector(state => selectProjectPercent(state, project.id));
+  const summary = useSelector(state => selectProjectSummary(state, project.id));
+  const { percent, highlight, episodeCount } = summary;
+  const statusPill = {
+    label: PROJECT_STATUS_LABELS[project.status],
+    tone: PROJECT_STATUS_TONES[project.status],
+  };
   return (
     <Card
       className="flex-row gap-3 p-3"
@@ -31,13 +51,14 @@ export const ProjectCard = ({ project }) => {
               {project.name}
             </Text>
             <SyncMark documentId={project.id} />
-            <Pill
-              label={PROJECT_STATUS_LABELS[project.status]}
-              tone={PROJECT_STATUS_TONES[project.status]}
-            />
+            <Pill {...(highlight ?? statusPill)} />
           </View>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {joinParts(project.kind, project.client)}
+            {joinParts(
+              project.kind,
+              episodeCount > 0 && formatCount(episodeCount, 'episode'),
+              project.client,
+            )}
           </Text>
         </View>
         <View className="flex-row items-center gap-2.5">
@@ -47,12 +68,9 @@ export const ProjectCard = ({ project }) => {
           <Text variant="label">{`${percent}%`}</Text>
         </View>
         <View className="flex-row items-center gap-0.5">
-          <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={1}
-            className="flex-1"
-          >{`Delivers ${formatDate(project.deliveryDate, today)}`}</Text>
+          <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+            {formatDeliveryLine(project, summary, today)}
+          </Text>
           {project.memberIds.slice(0, 3).map(uid => (
             <Avatar key={uid} uid={uid} size={24} />
           ))}

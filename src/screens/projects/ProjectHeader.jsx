@@ -10,7 +10,7 @@ import {
 import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { Pill } from '../../components/Pill';
 import { ProgressRing } from '../../components/ProgressRing';
-import { ProjectCover } from '../../components/ProjectCover';
+import { SharedCover } from '../../components/SharedCover';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
@@ -37,7 +37,7 @@ export const ProjectHeader = ({ project }) => {
   const percent = useSelector(state => selectProjectPercent(state, project.id));
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2">
-      <ProjectCover project={project} size="medium" />
+      <SharedCover project={project} size="medium" />
       <View className="flex-1 gap-1">
         <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {project.name}

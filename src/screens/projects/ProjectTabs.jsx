@@ -12,6 +12,9 @@ import { ProjectTabBar } from './ProjectTabBar';
 const Tab = createMaterialTopTabNavigator();
 const TAB_NAMES = ['Departments', 'Deliveries', 'Notes', 'Checklists', 'Chat'];
 
+// The sliders and the grid need horizontal drags for themselves.
+const DEPARTMENTS_OPTIONS = { swipeEnabled: false };
+
 const FocusAwareChatTab = props => <ChatTab {...props} isFocused={useIsFocused()} />;
 
 function renderTabBar({ state, navigation }) {
@@ -44,7 +47,7 @@ export const ProjectTabs = ({ project, node, nodesStatus, params }) => {
       layout={renderLayout}
       tabBar={renderTabBar}
     >
-      <Tab.Screen name="Departments">
+      <Tab.Screen name="Departments" options={DEPARTMENTS_OPTIONS}>
         {() => <DepartmentsTab project={project} node={node} nodesStatus={nodesStatus} />}
       </Tab.Screen>
       <Tab.Screen name="Deliveries">{() => <DeliveriesTab {...scope} />}</Tab.Screen>

@@ -1,6 +1,8 @@
 import { canCoordinate } from '@postreel/functions/domain/permissions';
+import { NodeFormScreen } from './NodeFormScreen';
 import { ProjectFormScreen } from './ProjectFormScreen';
 import { ProjectScreen } from './ProjectScreen';
+import { ProjectTeamScreen } from './ProjectTeamScreen';
 
 const PROJECT_PATH = {
   path: 'projects/:projectId',
@@ -10,4 +12,6 @@ const PROJECT_PATH = {
 export const projectsRoutes = [
   { name: 'Project', component: ProjectScreen, path: PROJECT_PATH },
   { name: 'ProjectForm', component: ProjectFormScreen, isPermitted: canCoordinate },
+  { name: 'NodeForm', component: NodeFormScreen, isPermitted: canCoordinate },
+  { name: 'ProjectTeam', component: ProjectTeamScreen, path: 'projects/:projectId/team' },
 ];

@@ -1,3 +1,101 @@
+import { getRelativeDate } from '../../../dev/studio/addProject.js';
+import { fillField, openTab, pickDate, pickOption, tapButton } from '../../e2e/actions.js';
+
+const SERIES_PATH = '/projects/monsoon-tapes';
+const EPISODE_PATH = `${SERIES_PATH}?nodeId=monsoon-tapes-ep3`;
+
+async function tapButtons(page, ...names) {
+  for (const name of names) {
+    await tapButton(page, name);
+  }
+}
+
+const chooseRadio = (page, name) => page.getByRole('radio', { name }).click();
+
 export const scenes = [
-  { name: 'detail', path: '/projects/monsoon-tapes', readyText: 'Checklists' },
+  { name: 'list', path: '/projects', readyText: /8 episodes/ },
+  {
+    name: 'list-no-match',
+    path: '/projects',
+    prepare: async page => {
+      await tapButton(page, 'Filter by status');
+      await chooseRadio(page, 'Delivered');
+    },
+    readyText: 'No matching projects',
+  },
+  { name: 'detail', path: SERIES_PATH, readyText: 'Ep 3' },
+  { name: 'detail-paged', path: '/projects/gilli-golu', user: 'sameer', readyText: 'Ep 3' },
+  { name: 'detail-without-nodes', path: '/projects/chai-masti', readyText: 'Adaptations' },
+  { name: 'episode', path: EPISODE_PATH, user: 'tara', readyText: 'Tara Bose' },
+  {
+    name: 'percent',
+    path: SERIES_PATH,
+    prepare: page => tapButton(page, /^Episode 4, VFX/),
+    readyText: 'Percent done',
+  },
+  {
+    name: 'departments',
+    path: '/projects/kaveri-road',
+    prepare: page => tapButton(page, 'Edit departments'),
+    readyText: 'Another department',
+  },
+  {
+    name: 'menu',
+    path: SERIES_PATH,
+    prepare: page => tapButton(page, 'More actions'),
+    readyText: 'Archive project',
+  },
+  {
+    name: 'notes',
+    path: SERIES_PATH,
+    user: 'kabir',
+    prepare: page => openTab(page, 'Notes'),
+    readyText: /Show LUT/,
+  },
+  { name: 'checklist', path: `${EPISODE_PATH}&tab=Checklists`, readyText: 'Picture lock' },
+  { name: 'team', path: `${SERIES_PATH}/team`, readyText: /Leads Edit/ },
+  {
+    name: 'form',
+    path: '/projects',
+    prepare: page => tapButton(page, 'New project'),
+    readyText: 'Start from',
+  },
+  {
+    name: 'form-template',
+    path: '/projects',
+    prepare: async page => {
+      await tapButton(page, 'New project');
+      await chooseRadio(page, 'Series');
+      await chooseRadio(page, 'Series template');
+      await page.getByRole('checkbox', { name: 'QC' }).scrollIntoViewIfNeeded();
+    },
+    readyText: 'What’s included',
+  },
+  {
+    name: 'shift-dates',
+    path: SERIES_PATH,
+    prepare: async page => {
+      await tapButtons(page, 'More actions', 'Edit project');
+      await pickDate(page, 'Delivery date', getRelativeDate(46));
+      await tapButton(page, 'Save');
+    },
+    readyText: 'Keep their dates',
+  },
+  {
+    name: 'new-episodes',
+    path: SERIES_PATH,
+    prepare: async page => {
+      await tapButtons(page, 'Add episodes or a branch', /^Add episodes One/);
+      await chooseRadio(page, 'Several episodes');
+      await fillField(page, 'To episode', '12');
+      await pickOption(page, 'Copy structure from', 'Episode 3');
+    },
+    readyText: 'What’s included',
+  },
+  {
+    name: 'first-branch',
+    path: '/projects/chai-masti',
+    prepare: page => tapButton(page, 'Add a branch'),
+    readyText: 'Progress so far',
+  },
 ];
