@@ -1,34 +1,47 @@
 import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { selectUnreadMessageCount } from '../../store/chat/selectors';
 
 /** Sizes each tab to its label, so that all five fit a narrow phone. With large text it scrolls. */
-export const ProjectTabBar = ({ state, navigation }) => (
-  <View className="border-b border-border">
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-      <View role="tablist" className="grow flex-row px-1.5">
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              label={name}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              className="min-w-11 grow items-center"
-            >
-              <View
-                className={`min-h-11 justify-center border-b-2 ${isSelected ? 'border-primary' : 'border-transparent'}`}
+export const ProjectTabBar = ({ projectId, state, navigation }) => {
+  const unreadCount = useSelector(storeState => selectUnreadMessageCount(storeState, projectId));
+  return (
+    <View className="border-b border-border">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" className="grow flex-row px-1.5">
+          {state.routes.map(({ key, name }, index) => {
+            const isSelected = index === state.index;
+            const hasUnread = name === 'Chat' && !isSelected && unreadCount > 0;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                label={hasUnread ? `${name}, ${unreadCount} unread` : name}
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name)}
+                className="min-w-11 grow items-center"
               >
-                <Text variant="label" color={isSelected ? 'primary' : 'muted'}>
-                  {name}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
-  </View>
-);
+                <View
+                  className={`min-h-11 justify-center border-b-2 ${isSelected ? 'border-primary' : 'border-transparent'}`}
+                >
+                  <Text variant="label" color={isSelected ? 'primary' : 'muted'}>
+                    {name}
+                  </Text>
+                  {hasUnread && (
+                    <View className="absolute -right-1.5 top-2 h-2 w-2 rounded-full bg-primary" />
+                  )}
+                </View>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+};

@@ -17,14 +17,14 @@ const DEPARTMENTS_OPTIONS = { swipeEnabled: false };
 
 const FocusAwareChatTab = props => <ChatTab {...props} isFocused={useIsFocused()} />;
 
-function renderTabBar({ state, navigation }) {
-  return <ProjectTabBar state={state} navigation={navigation} />;
-}
-
 export const ProjectTabs = ({ project, node, nodesStatus, params }) => {
   const { width } = useWindowDimensions();
   const scope = { projectId: project.id, nodeId: node?.id ?? project.id };
   const requestedTab = TAB_NAMES.find(name => name === params.tab);
+
+  const renderTabBar = ({ state, navigation }) => (
+    <ProjectTabBar projectId={project.id} state={state} navigation={navigation} />
+  );
 
   const renderLayout = ({ state, navigation, children }) => (
     <ProjectFrame
