@@ -25,9 +25,9 @@ const CSV_COLUMNS = [
 ];
 
 const TABLE_COLUMNS = [
-  { label: 'Delivery', weight: 7 },
+  { label: 'Delivery', weight: 6.3 },
   { label: 'Format', weight: 3.6 },
-  { label: 'Recipient', weight: 3.6 },
+  { label: 'Recipient', weight: 4.3 },
   { label: 'Due', weight: 2.8 },
   { label: 'Sent', weight: 2.8 },
   { label: 'Status', weight: 2.5 },

@@ -3,6 +3,7 @@ import { COLORS } from './theme.js';
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 const BASELINE_OFFSET_EM = 0.36;
+const IRREGULAR_SPACE = /[^\S ]/;
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 /** Measures, wraps and draws text of mixed scripts in `document`. A `style` is one of `STYLES`. */
@@ -53,6 +54,9 @@ export function createTypesetter(document) {
 
   /** Returns at least one line. A word wider than `maxWidth` breaks between graphemes. */
   function wrapText(text, style, maxWidth) {
+    if (!IRREGULAR_SPACE.test(text) && measureText(text, style) <= maxWidth) {
+      return [text];
+    }
     return text.split(/\r\n|[\r\n]/).flatMap(paragraph => {
       const words = paragraph.split(/\s+/).flatMap(word => splitWord(word, style, maxWidth));
       return packPieces(words, ' ', style, maxWidth);

@@ -12,7 +12,7 @@ const INDIAN_SCRIPTS = [
 ].map(name => ({ subset: name.toLowerCase(), pattern: new RegExp(`\\p{scx=${name}}`, 'u') }));
 
 const FALLBACK_SUBSETS = ['latin-ext', 'vietnamese', 'greek', 'cyrillic'];
-const PRINTABLE_ASCII = /^[ -~]*$/;
+const PRINTABLE_LATIN_1 = /^[ -~\u00a0-\u00ac\u00ae-\u00ff]+$/;
 // Spaces, marks, joiners and dandas belong to the script of the letter before them.
 const CONTINUATION = /[ \p{M}\p{Join_Control}।॥]/u;
 const OMITTABLE = /[\p{Emoji}\p{Emoji_Component}\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
@@ -58,7 +58,7 @@ function findRun(character, face, previousRun) {
  * Emoji are omitted, and any other character that no font covers is replaced by U+FFFD.
  */
 export function splitIntoRuns(text, face) {
-  if (PRINTABLE_ASCII.test(text)) {
+  if (PRINTABLE_LATIN_1.test(text)) {
     return [{ text, font: loadBaseFont(face, 'latin'), isIndic: false }];
   }
   const runs = [];
