@@ -1,5 +1,6 @@
 import { keepListening } from '../sync/subscriptions/keepListening';
 import { accountReceived, memberReceived, sessionRevoked } from './sessionSlice';
+import { refreshIdentity } from './thunks';
 
 /** Open listeners are not told of lost access, so the documents that grant it are watched. */
 export function watchSession({ store, backend }, { uid, sessionId, orgId }) {
@@ -7,8 +8,11 @@ export function watchSession({ store, backend }, { uid, sessionId, orgId }) {
 
   function watchDocument(collection, id, onDocument) {
     const handleDocument = document => (document ? onDocument(document) : revokeSession());
-    return keepListening(store, onError =>
-      backend.subscribeToDocument({ uid, orgId }, { collection, id }, handleDocument, onError),
+    return keepListening(onError =>
+      backend.subscribeToDocument({ uid, orgId }, { collection, id }, handleDocument, () => {
+        store.dispatch(refreshIdentity());
+        onError();
+      }),
     );
   }
 

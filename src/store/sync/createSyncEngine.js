@@ -81,7 +81,7 @@ export function createSyncEngine({ store, services, scope }) {
     const key = { collection: 'organizations', id: scope.orgId };
     const storeDocument = document =>
       cache.storeRecords([{ collection: key.collection, document }]);
-    return keepListening(access.store, onError =>
+    return keepListening(onError =>
       backend.subscribeToDocument(scope, key, storeDocument, onError),
     );
   }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@postreel/functions/domain/dates';
+import { refreshIdentity } from '../../session/thunks';
 import { getCursorKey } from '../cache/cursors';
 import { getGroupKey, WHOLE_COLLECTION } from '../groups';
 import { keepListening } from './keepListening';
@@ -31,7 +32,7 @@ export function openQueryListener(
   const cursorKeys = projectIds.map(projectId => getCursorKey(request, projectId));
   let isOpen = true;
 
-  const stopListening = keepListening(store, onError => {
+  const stopListening = keepListening(onError => {
     const subscribedAt = getLatestServerTime();
     const lowestCursor = Math.min(...cursorKeys.map(cursorKey => cache.getCursor(cursorKey) ?? 0));
     const deltaFilters =
@@ -57,6 +58,8 @@ export function openQueryListener(
     }
 
     function handleError() {
+      // A denial usually means that the user's access changed before the phone heard of it.
+      store.dispatch(refreshIdentity());
       onSettled({ hasFailed: true });
       onError();
     }
