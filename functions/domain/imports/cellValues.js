@@ -2,7 +2,7 @@ import { Refusal } from '../Refusal.js';
 
 const EPISODE_PATTERN = /^(?:episode|epi?|e)?[\s.#:_-]*(?:no\.?\s*)?(\d{1,4})(?:[.,]0+)?$/i;
 const VERSION_PATTERN = /^(?:version|ver|v)?[\s.]*(\d{1,3})(?:[.,]0+)?$/i;
-const SIZE_PATTERN = /^([\d.,' ]*\d)\s*(?:([MGTP])i?B?)?$/i;
+const SIZE_PATTERN = /^([\d.,' ]*\d(?:e[+-]?\d+)?)\s*(?:([MGTP])i?B?)?$/i;
 const GB_PER_UNIT = { M: 0.001, G: 1, T: 1000, P: 1000000 };
 
 export const DELIVERY_STATUS_WORDS = {

@@ -5,7 +5,7 @@ import { Refusal } from '../../domain/Refusal.js';
 import { dateSchema } from '../../domain/schemas.js';
 
 const NUMERIC_DATE_PATTERN =
-  /^(?:[a-z]+,? )?(\d{1,2})[ ./-]+(\d{1,2})[ ./-]+(\d{4}|\d{2})\.?(?:,? .*)?$/i;
+  /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?(\d{1,2})[ ./-]+(\d{1,2})[ ./-]+(\d{4}|\d{2})\.?(?:,? .*)?$/i;
 const COMPACT_DATE_PATTERN = /^(20\d{2})(\d{2})(\d{2})$/;
 const EXCEL_SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 const EXCEL_EPOCH = '1899-12-30';

@@ -78,6 +78,8 @@ export async function parseImport({ kind, source, options = {} }) {
   );
   const dateOrder = (detection.ambiguousText && options.dateOrder) || detection.dateOrder;
   const isReadable = missingLabels.length === 0 && (!detection.ambiguousText || options.dateOrder);
+  // Trackers number their unused rows in advance, or note something beside them.
+  const filledRows = dataRows.filter(row => mappedFields.some(({ index }) => row.cells[index]));
   return {
     layout: {
       sheetName,
@@ -91,6 +93,6 @@ export async function parseImport({ kind, source, options = {} }) {
       missingLabels,
       ambiguousDate: detection.ambiguousText,
     },
-    rows: isReadable ? dataRows.map(row => parseRow(row, mappedFields, { kind, dateOrder })) : [],
+    rows: isReadable ? filledRows.map(row => parseRow(row, mappedFields, { kind, dateOrder })) : [],
   };
 }

@@ -36,9 +36,9 @@ export const DeliveryFields = ({ hasProjectField = false }) => {
   return (
     <>
       {hasProjectField && <ProjectField />}
-      <TextField name="title" label="Title" placeholder="IMF master" />
+      <TextField name="title" label="Title" placeholder="e.g. IMF master" />
       <NodeField projectId={projectId} />
-      <TextField name="format" label="Format" isOptional placeholder="ProRes 422 HQ" />
+      <TextField name="format" label="Format" isOptional placeholder="e.g. ProRes 422 HQ" />
       <RecipientFields isOptional />
       <FieldRow>
         <DateField name="dueDate" label="Due date" />

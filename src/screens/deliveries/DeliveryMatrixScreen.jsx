@@ -91,8 +91,13 @@ export const DeliveryMatrixScreen = ({ route: { params }, navigation }) => {
       />
       <DateField name="dueDate" label="Due date" />
       <NodeField projectId={projectId} />
-      <TextField name="name" label="Start of each title" isOptional placeholder="Diwali film" />
-      <TextField name="format" label="Format" isOptional placeholder="H.264" />
+      <TextField
+        name="name"
+        label="Start of each title"
+        isOptional
+        placeholder="e.g. Diwali film"
+      />
+      <TextField name="format" label="Format" isOptional placeholder="e.g. H.264" />
       <TextField name="recipient" label="Recipient" isOptional autoCapitalize="words" />
     </FormScreen>
   );

@@ -8,6 +8,6 @@ const RECIPIENT_TYPE_OPTIONS = getLabelOptions(RECIPIENT_TYPE_LABELS);
 export const RecipientFields = ({ isOptional }) => (
   <>
     <TextField name="recipient" label="Recipient" isOptional={isOptional} autoCapitalize="words" />
-    <ChoiceField name="recipientType" label="They are a" options={RECIPIENT_TYPE_OPTIONS} />
+    <ChoiceField name="recipientType" label="Recipient is a" options={RECIPIENT_TYPE_OPTIONS} />
   </>
 );

@@ -66,13 +66,13 @@ const RejectionForm = ({ delivery, navigation }) => {
       title={`Rejection of ${formatDeliveryTitle(delivery)}`}
       submitLabel={isEditing ? 'Save' : 'Mark as rejected'}
     >
-      <TextField name="reason" label="Reason" placeholder="Failed platform QC" />
+      <TextField name="reason" label="Reason" placeholder="e.g. Failed platform QC" />
       <TextField
         name="qcNotes"
         label="QC notes"
         isOptional
         multiline
-        placeholder="00:12:41:08 Audio drop-out, left surround"
+        placeholder="e.g. 00:12:41:08 Audio drop-out, left surround"
         hint="Paste them as you got them. Each line becomes a note that you can turn into a task."
       />
       <NotesPreview />
