@@ -170,3 +170,36 @@ test('an assignee marks a delivery sent offline, and it syncs once', async ({
     { sentAt: expect.any(Number), history: [{}, { status: 'sent', uid: editor.uid }] },
   ]);
 });
+
+test('a matrix takes a language that is not listed', async ({ studio, openDevice }) => {
+  const project = await addProject(studio);
+  const page = await openDevice(studio.admin, getTabPath(project.id));
+
+  await tapButton(page, 'Add deliveries');
+  await tapButton(page, /^Delivery matrix/);
+  await tapButton(page.getByRole('group', { name: 'Languages' }), 'Other');
+  await fillField(page, 'Language', 'Odia');
+  await tapButton(page, 'Add');
+  await tapButton(page, 'Create 1 delivery');
+
+  await pollDocuments(studio, 'deliveries').toMatchObject([{ title: 'Odia', language: 'Odia' }]);
+});
+
+test('a delivery that is started from Search asks for its project', async ({
+  studio,
+  openDevice,
+}) => {
+  const project = await addProject(studio);
+  const page = await openDevice(studio.admin);
+
+  await tapButton(page, 'Search');
+  await page.getByRole('textbox').fill('new delivery');
+  await getVisibleText(page, 'New delivery').click();
+  await pickOption(page, 'Project', project.name);
+  await fillField(page, 'Title', 'Trailer');
+  await tapButton(page, 'Add delivery');
+
+  await pollDocuments(studio, 'deliveries').toMatchObject([
+    { nodeId: project.id, recipient: project.client, dueDate: project.deliveryDate },
+  ]);
+});

@@ -1,41 +1,19 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useStore } from 'react-redux';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { NodeField } from '../../components/form/NodeField';
-import { useProjectOptions, useTeamOptions } from '../../components/form/options';
+import { useTeamOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
+import { ProjectField } from './ProjectField';
 import { RecipientFields } from './RecipientFields';
 
-const ProjectField = () => {
-  const store = useStore();
-  const { getValues, setValue } = useFormContext();
-
-  const applyProjectDefaults = projectId => {
-    const { recipient, dueDate } = selectDeliveryDefaults(store.getState(), projectId);
-    setValue('nodeId', projectId);
-    setValue('assigneeUid', null);
-    setValue('recipient', getValues('recipient') || recipient);
-    setValue('dueDate', getValues('dueDate') ?? dueDate);
-  };
-
-  return (
-    <SelectField
-      name="projectId"
-      label="Project"
-      options={useProjectOptions()}
-      onChange={applyProjectDefaults}
-    />
-  );
-};
-
 export const DeliveryFields = ({ hasProjectField = false }) => {
+  const { setValue } = useFormContext();
   const projectId = useWatch({ name: 'projectId' });
   return (
     <>
-      {hasProjectField && <ProjectField />}
+      {hasProjectField && <ProjectField onChange={() => setValue('assigneeUid', null)} />}
       <TextField name="title" label="Title" placeholder="e.g. IMF master" />
       <NodeField projectId={projectId} />
       <TextField name="format" label="Format" isOptional placeholder="e.g. ProRes 422 HQ" />

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { deliveryFieldsSchema } from '@postreel/functions/domain/deliveries/schemas';
 import { createId } from '@postreel/functions/domain/ids';
 import { idSchema } from '@postreel/functions/domain/schemas';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { showToast } from '../../components/toasts';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
 import { useDelivery } from '../../store/deliveries/useDelivery';
-import { selectRefusedEntries } from '../../store/sync/outboxSlice';
-import { discardEntry, submitMutation } from '../../store/sync/thunks';
+import { submitMutation } from '../../store/sync/thunks';
 import { DeliveryFields } from './DeliveryFields';
 
 // `strip` drops the fields of a record or a refused payload that the form does not edit.
@@ -25,23 +25,22 @@ const EMPTY_VALUES = {
   link: '',
 };
 
-const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, refusedEntry }) => {
+const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId, refusedEntryId } }) => {
+  const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
   const dispatch = useDispatch();
   const store = useStore();
-  const [deliveryId] = useState(() => refusedEntry?.payload.deliveryId ?? createId());
+  const [deliveryId] = useState(() => payload?.deliveryId ?? createId());
   const form = useValidatedForm({
     schema: formSchema,
     defaultValues: {
       ...EMPTY_VALUES,
       ...selectDeliveryDefaults(store.getState(), projectId, nodeId),
       projectId,
-      ...refusedEntry?.payload,
+      ...payload,
     },
     onSubmit: async values => {
       await dispatch(submitMutation('createDelivery', { ...values, deliveryId }));
-      if (refusedEntry) {
-        await dispatch(discardEntry(refusedEntry.id));
-      }
+      await discardRefusedEntry();
       showToast('Delivery added');
       navigation.goBack();
     },
@@ -75,11 +74,8 @@ const EditDeliveryForm = ({ navigation, delivery }) => {
 
 export const DeliveryFormScreen = ({ route: { params = {} }, navigation }) => {
   const { delivery, status } = useDelivery(params);
-  const refusedEntry = useSelector(selectRefusedEntries).find(
-    ({ id }) => id === params.refusedEntryId,
-  );
   if (!params.deliveryId) {
-    return <NewDeliveryForm navigation={navigation} params={params} refusedEntry={refusedEntry} />;
+    return <NewDeliveryForm navigation={navigation} params={params} />;
   }
   return delivery ? (
     <EditDeliveryForm navigation={navigation} delivery={delivery} />

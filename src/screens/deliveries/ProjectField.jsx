@@ -1,0 +1,29 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { useProjectOptions } from '../../components/form/options';
+import { SelectField } from '../../components/form/SelectField';
+import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
+
+/** Choosing a project replaces the previous one's defaults, and keeps what the user entered. */
+export const ProjectField = ({ onChange }) => {
+  const store = useStore();
+  const { getValues, setValue } = useFormContext();
+  const previousProjectId = useWatch({ name: 'projectId' });
+
+  const handleChange = projectId => {
+    const previousDefaults = selectDeliveryDefaults(store.getState(), previousProjectId);
+    Object.entries(selectDeliveryDefaults(store.getState(), projectId))
+      .filter(([name]) => name === 'nodeId' || getValues(name) === previousDefaults[name])
+      .forEach(([name, value]) => setValue(name, value));
+    onChange();
+  };
+
+  return (
+    <SelectField
+      name="projectId"
+      label="Project"
+      options={useProjectOptions()}
+      onChange={handleChange}
+    />
+  );
+};
