@@ -76,6 +76,7 @@ describe('project status', () => {
 
   test('counts the deliveries sent, accepted and rejected within the period', () => {
     const history = [
+      ['pending', '2027-01-01'],
       ['sent', '2027-01-02'],
       ['rejected', '2027-01-05'],
       ['pending', '2027-01-05'],

@@ -7,7 +7,9 @@ const UPCOMING_DAY_COUNT = 14;
 
 /** Each delivery's moves to sent, accepted or rejected within the period, oldest first. */
 function listEvents(delivery, { isInPeriod, getDate }) {
+  // The first entry records the creation, which for an imported delivery may have any status.
   return delivery.history
+    .slice(1)
     .filter(entry => entry.status !== 'pending')
     .map(({ status, version, at }) => ({ ...delivery, status, version, at, date: getDate(at) }))
     .filter(event => isInPeriod(event.date));
@@ -49,7 +51,7 @@ export function calculateProjectStatus(records, { request, today, getDate }) {
   const waitingDeliveries = deliveries
     .filter(({ status, recipientType }) => status === 'sent' && recipientType === 'client')
     .map(delivery => {
-      const sentDate = getDate(delivery.sentAt);
+      const sentDate = getDate(delivery.sentAt ?? delivery.createdAt);
       return { ...delivery, sentDate, waitingDayCount: countDaysBetween(sentDate, today) };
     });
   return {
@@ -57,7 +59,7 @@ export function calculateProjectStatus(records, { request, today, getDate }) {
     progress,
     deliveries,
     remainingDayCount: countDaysBetween(today, project.deliveryDate),
-    waitingDeliveries: sortBy(waitingDeliveries, delivery => delivery.sentAt),
+    waitingDeliveries: sortBy(waitingDeliveries, delivery => delivery.sentDate),
     overdueDeliveries: deliveries.filter(createOverduePredicate(today)),
     events: eventLists.flat(),
     latestEvents: sortBy(
