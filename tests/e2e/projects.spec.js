@@ -63,18 +63,18 @@ test('a percent set offline survives a restart and reaches the coordinator once'
   await expect(getVisibleText(page, 'Sound')).toBeVisible();
 
   await setAirplaneMode(page, true);
-  await setPercent(page, 'Edit', 70);
+  await setPercent(page, 'Edit', 72);
   await page.reload();
   await expect(getVisibleText(page, 'Offline. 1 change will sync later.').last()).toBeVisible();
-  await expectProgress(page, 'Project progress', 35);
+  await expectProgress(page, 'Project progress', 36);
   await expectProgress(coordinatorPage, 'Project progress', 0);
   await setAirplaneMode(page, false);
 
-  await expectProgress(coordinatorPage, 'Project progress', 35);
+  await expectProgress(coordinatorPage, 'Project progress', 36);
   await expect(page.getByRole('img', { name: 'Waiting to sync' })).toHaveCount(0);
   expect(
     await studio.listDocuments('activity', [['action', '==', 'setDepartmentPercent']]),
-  ).toMatchObject([{ actorUid: member.uid, details: { oldPercent: 0, newPercent: 70 } }]);
+  ).toMatchObject([{ actorUid: member.uid, details: { oldPercent: 0, newPercent: 72 } }]);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

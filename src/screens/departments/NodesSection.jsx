@@ -13,6 +13,7 @@ import { ProgressGrid } from './ProgressGrid';
 
 // The grid draws one page, so it opens as fast with 52 episodes as with 13.
 const PAGE_SIZE = 13;
+const MAX_PAGE_LABEL_LENGTH = 32;
 
 function getSectionTitle(rows) {
   const types = new Set(rows.map(row => row.node.type));
@@ -22,11 +23,16 @@ function getSectionTitle(rows) {
   return types.has('episode') ? 'Episodes' : 'Branches';
 }
 
-function getPageLabel(rows, nodesById) {
-  const [firstLabel, lastLabel] = [rows[0], rows.at(-1)].map(({ node }) =>
+/** "Ep 14 – Ep 26", or "Rows 14–26" where the nodes' own names would not fit a chip. */
+function getPageLabel(page, pageIndex, nodesById) {
+  const [firstLabel, lastLabel] = [page[0], page.at(-1)].map(({ node }) =>
     [nodesById.get(node.parentId)?.title, getShortLabel(node)].filter(Boolean).join(' '),
   );
-  return rows.length > 1 ? `${firstLabel} – ${lastLabel}` : firstLabel;
+  const label = page.length > 1 ? `${firstLabel} – ${lastLabel}` : firstLabel;
+  const rowOffset = pageIndex * PAGE_SIZE;
+  return label.length <= MAX_PAGE_LABEL_LENGTH
+    ? label
+    : `Rows ${rowOffset + 1}–${rowOffset + page.length}`;
 }
 
 export const NodesSection = ({ project, node, rows, departments, canManage, onEditPercent }) => {
@@ -89,7 +95,10 @@ export const NodesSection = ({ project, node, rows, departments, canManage, onEd
         <View className="-mx-4 mb-1">
           <ChipRow
             label="Rows shown"
-            options={pages.map((page, value) => ({ value, label: getPageLabel(page, nodesById) }))}
+            options={pages.map((page, value) => ({
+              value,
+              label: getPageLabel(page, value, nodesById),
+            }))}
             value={pageIndex}
             onChange={setPageIndex}
           />

@@ -11,6 +11,7 @@ import { getShortLabel } from './nodeLabels';
 import { useCanSetPercent } from './useCanSetPercent';
 
 const HORIZONTAL_PADDING = 54;
+const CUT_COLUMN_SHARE = 0.75;
 const SHORT_TEXT_LENGTH = 7;
 
 /** Columns share the spare width. Where they do not fit, a cut one shows that the grid scrolls. */
@@ -23,7 +24,8 @@ function getColumnWidths(windowWidth, rows, departments) {
   const visibleCount =
     departments.length <= fittingCount
       ? departments.length
-      : Math.max(1, Math.floor(availableWidth / minCellWidth - 0.5)) + 0.5;
+      : Math.max(1, Math.floor(availableWidth / minCellWidth - CUT_COLUMN_SHARE)) +
+        CUT_COLUMN_SHARE;
   return { labelWidth, cellWidth: Math.floor(availableWidth / visibleCount) };
 }
 

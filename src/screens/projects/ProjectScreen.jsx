@@ -4,9 +4,9 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useServices } from '../../services/ServicesContext';
 import { selectNode } from '../../store/projects/nodeSelectors';
 import { selectProject } from '../../store/projects/selectors';
-import { buildProjectRequest } from '../../store/sync/subscriptions/coreRequests';
+import { useProjectRecords } from '../../store/projects/useProjectRecords';
 import { submitMutation } from '../../store/sync/thunks';
-import { useCoreStatus, useSubscription } from '../../store/sync/useSubscription';
+import { useCoreStatus } from '../../store/sync/useSubscription';
 import { ProjectTabs } from './ProjectTabs';
 
 /** The detail of a project or, with `nodeId`, of one of its branches or episodes. */
@@ -21,11 +21,10 @@ export const ProjectScreen = ({ route: { params } }) => {
   const projectsStatus = useCoreStatus('projects');
   // The core subscriptions leave out archived projects.
   const isArchived = project?.status === 'archived';
-  const archiveStatus = useSubscription(
-    isArchived && buildProjectRequest('nodes', projectId),
-    isArchived && buildProjectRequest('deliveries', projectId),
-  );
+  const archiveStatus = useProjectRecords(isArchived ? projectId : null, 'nodes', 'deliveries');
   const nodesStatus = useCoreStatus('nodes');
+  // The tabs mount lazily, and must open offline even if they were not visited.
+  useProjectRecords(projectId, 'departmentProgress', 'notes', 'checklistItems');
 
   useEffect(() => {
     if (hasProject) {

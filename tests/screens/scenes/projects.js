@@ -1,5 +1,7 @@
-import { getRelativeDate } from '../../../dev/studio/addProject.js';
+import { addProject, getRelativeDate } from '../../../dev/studio/addProject.js';
+import { createStudio } from '../../../dev/studio/createStudio.js';
 import { fillField, openTab, pickDate, pickOption, tapButton } from '../../e2e/actions.js';
+import { buildNewNode } from '../../support/memory/createProjectFixture.js';
 
 const SERIES_PATH = '/projects/monsoon-tapes';
 const EPISODE_PATH = `${SERIES_PATH}?nodeId=monsoon-tapes-ep3`;
@@ -12,7 +14,49 @@ async function tapButtons(page, ...names) {
 
 const chooseRadio = (page, name) => page.getByRole('radio', { name }).click();
 
+const LONG_TITLE = 'மழைக்கால நாடாக்கள் ஒரு நீண்ட பயணத்தின் கதை இரண்டாம் பாகம் இயக்குநரின் பதிப்பு';
+
+/** The admin of a new studio whose project `long` has a branch with an episode, all with long names. */
+async function createLongTitleAdmin() {
+  const studio = await createStudio();
+  const { id: projectId } = await addProject(studio, {
+    projectId: 'long',
+    name: LONG_TITLE,
+    departments: ['Edit', 'Titles & Subtitles'],
+  });
+  const addNode = (type, parentId, fields) =>
+    studio.admin.applyMutation('createNodes', {
+      projectId,
+      type,
+      parentId,
+      nodes: [buildNewNode(type, { title: LONG_TITLE, ...fields })],
+    });
+  await addNode('branch', null);
+  await addNode('episode', 'branch', { number: 1, dueDate: getRelativeDate(2) });
+  return studio.admin;
+}
+
+async function createEmptyArchiveAdmin() {
+  const studio = await createStudio();
+  await addProject(studio, { projectId: 'empty', departments: [] });
+  await studio.admin.applyMutation('archiveProject', { projectId: 'empty' });
+  return studio.admin;
+}
+
 export const scenes = [
+  { name: 'long-title', path: '/projects/long', user: createLongTitleAdmin, readyText: 'No lead' },
+  {
+    name: 'long-title-episode',
+    path: '/projects/long?nodeId=episode',
+    user: createLongTitleAdmin,
+    readyText: 'No lead',
+  },
+  {
+    name: 'archived',
+    path: '/projects/empty',
+    user: createEmptyArchiveAdmin,
+    readyText: 'No departments yet',
+  },
   { name: 'list', path: '/projects', readyText: /8 episodes/ },
   {
     name: 'list-no-match',
