@@ -26,12 +26,14 @@ export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
   const entry = useSelector(state =>
     selectDocument(state, 'logEntries', entryId, params.projectId),
   );
+  // The log can be filtered by an archived project, which takes no new entry.
+  const isProjectOffered = projectOptions.some(option => option.value === params.projectId);
   const form = useValidatedForm({
     schema: FORM_SCHEMA,
     defaultValues: {
       text: entry?.text ?? '',
       date: entry?.date ?? today,
-      projectId: params.projectId ?? NO_PROJECT,
+      projectId: isNew && !isProjectOffered ? NO_PROJECT : params.projectId,
     },
     onSubmit: async (values, fields) => {
       if (isNew) {

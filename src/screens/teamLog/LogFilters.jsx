@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDate } from '@postreel/functions/domain/format';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { useMemberOptions, useProjectOptions } from '../../components/form/options';
+import { useMemberOptions } from '../../components/form/options';
+import { ProjectFilterChip } from '../../components/ProjectFilterChip';
 import { DateSheet } from '../../components/sheets/DateSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { selectToday } from '../../store/clock/clockSlice';
@@ -14,7 +15,6 @@ import { selectProject } from '../../store/projects/selectors';
 export const EMPTY_FILTER = { projectId: null, authorUid: null, date: null };
 
 const CHIPS = [
-  { field: 'projectId', title: 'Project', icon: 'movie' },
   { field: 'authorUid', title: 'Person', icon: 'person-outline' },
   { field: 'date', title: 'Date', icon: 'event' },
 ];
@@ -31,16 +31,8 @@ export function useFilterLabels({ projectId, authorUid, date }) {
 
 export const LogFilters = ({ filter, onChange }) => {
   const labels = useFilterLabels(filter);
-  const projectOptions = useProjectOptions();
   const memberOptions = useMemberOptions();
   const [openChip, setOpenChip] = useState(null);
-  const optionsByField = useMemo(
-    () => ({
-      projectId: [{ value: null, label: 'All projects' }, ...projectOptions],
-      authorUid: [{ value: null, label: 'Everyone' }, ...memberOptions],
-    }),
-    [projectOptions, memberOptions],
-  );
   const sheetProps = openChip && {
     title: openChip.title,
     value: filter[openChip.field],
@@ -55,6 +47,12 @@ export const LogFilters = ({ filter, onChange }) => {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
       >
+        <View className="max-w-[200px]">
+          <ProjectFilterChip
+            projectId={filter.projectId}
+            onChange={projectId => onChange({ ...filter, projectId })}
+          />
+        </View>
         {CHIPS.map(chip => (
           <View key={chip.field} className="max-w-[200px]">
             <Chip
@@ -76,8 +74,11 @@ export const LogFilters = ({ filter, onChange }) => {
         />
       )}
       {openChip?.field === 'date' && <DateSheet {...sheetProps} />}
-      {openChip && openChip.field !== 'date' && (
-        <OptionSheet {...sheetProps} options={optionsByField[openChip.field]} />
+      {openChip?.field === 'authorUid' && (
+        <OptionSheet
+          {...sheetProps}
+          options={[{ value: null, label: 'Everyone' }, ...memberOptions]}
+        />
       )}
     </View>
   );

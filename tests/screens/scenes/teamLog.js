@@ -16,7 +16,7 @@ export const scenes = [
     prepare: async page => {
       await tapButton(page, 'Person');
       await page.getByRole('radio', { name: 'Tara Bose' }).click();
-      await tapButton(page, 'Project');
+      await tapButton(page, 'All projects');
       await page.getByRole('radio', { name: 'Chai Masti' }).click();
     },
     readyText: 'No entries match',
