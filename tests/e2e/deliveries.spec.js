@@ -185,16 +185,13 @@ test('a matrix takes a language that is not listed', async ({ studio, openDevice
   await pollDocuments(studio, 'deliveries').toMatchObject([{ title: 'Odia', language: 'Odia' }]);
 });
 
-test('a delivery that is started from Search asks for its project', async ({
+test('a delivery form that is opened without a project asks for one', async ({
   studio,
   openDevice,
 }) => {
   const project = await addProject(studio);
-  const page = await openDevice(studio.admin);
+  const page = await openDevice(studio.admin, '/deliveries/new');
 
-  await tapButton(page, 'Search');
-  await page.getByRole('textbox').fill('new delivery');
-  await getVisibleText(page, 'New delivery').click();
   await pickOption(page, 'Project', project.name);
   await fillField(page, 'Title', 'Trailer');
   await tapButton(page, 'Add delivery');

@@ -1,6 +1,4 @@
-import { isLiveDocument } from '../../functions/domain/changes.js';
 import { createId } from '../../functions/domain/ids.js';
-import { createMemoryTeam } from './memory/createMemoryTeam.js';
 
 export const QC_NOTES = [
   { id: 'audio', timecode: '00:12:41:08', text: 'Audio drop-out' },
@@ -64,21 +62,4 @@ export async function addDelivery(user, projectId, { status = 'pending', ...over
     await user.applyMutation('setDeliveryStatus', { ...key, transition: TRANSITIONS[nextStatus] });
   }
   return key;
-}
-
-/** A memory team with a second coordinator, and everyone on the team of project `series`. */
-export async function createDeliveryTeam() {
-  const team = await createMemoryTeam();
-  const { server, coordinator, member } = team;
-  const producer = await server.addMember({ displayName: 'Meera Iyer', role: 'coordinator' });
-  await coordinator.applyMutation('addTeamMembers', {
-    projectId: 'series',
-    uids: [member.uid, producer.uid],
-  });
-  return {
-    ...team,
-    producer,
-    readDelivery: ({ deliveryId }) => server.readDocument('deliveries', deliveryId),
-    listDocuments: collection => server.queryDocuments(collection).filter(isLiveDocument),
-  };
 }

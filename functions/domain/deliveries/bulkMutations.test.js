@@ -1,9 +1,5 @@
-import {
-  addDelivery,
-  buildMatrixPayload,
-  createDeliveryTeam,
-  TRANSITIONS,
-} from '../../../tests/support/deliveries.js';
+import { addDelivery, buildMatrixPayload, TRANSITIONS } from '../../../tests/support/deliveries.js';
+import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam.js';
 
 let team;
 

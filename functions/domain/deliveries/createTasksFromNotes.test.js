@@ -1,4 +1,5 @@
-import { addDelivery, createDeliveryTeam, TRANSITIONS } from '../../../tests/support/deliveries.js';
+import { addDelivery, TRANSITIONS } from '../../../tests/support/deliveries.js';
+import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam.js';
 import { createId } from '../ids.js';
 
 let team;

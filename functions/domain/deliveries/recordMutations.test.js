@@ -1,4 +1,5 @@
-import { addDelivery, createDeliveryTeam } from '../../../tests/support/deliveries.js';
+import { addDelivery } from '../../../tests/support/deliveries.js';
+import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam.js';
 
 let team;
 

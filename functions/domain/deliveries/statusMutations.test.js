@@ -1,9 +1,5 @@
-import {
-  addDelivery,
-  createDeliveryTeam,
-  QC_NOTES,
-  TRANSITIONS,
-} from '../../../tests/support/deliveries.js';
+import { addDelivery, QC_NOTES, TRANSITIONS } from '../../../tests/support/deliveries.js';
+import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam.js';
 import { DELIVERY_STATUSES } from './schemas.js';
 
 const ALLOWED_PAIRS = ['pending sent', 'sent accepted', 'sent rejected', 'rejected pending'];

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../tests/app/renderApp';
-import { addDelivery, createDeliveryTeam } from '../../../tests/support/deliveries';
+import { addDelivery } from '../../../tests/support/deliveries';
+import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam';
 
 let team;
 

@@ -11,7 +11,12 @@ export const deliveriesRoutes = [
     component: DeliveryScreen,
     path: 'projects/:projectId/deliveries/:deliveryId',
   },
-  { name: 'DeliveryForm', component: DeliveryFormScreen, isPermitted: canCoordinate },
+  {
+    name: 'DeliveryForm',
+    component: DeliveryFormScreen,
+    path: 'deliveries/new',
+    isPermitted: canCoordinate,
+  },
   { name: 'DeliveryMatrix', component: DeliveryMatrixScreen, isPermitted: canCoordinate },
   { name: 'DeliveryRejection', component: RejectionScreen, isPermitted: canCoordinate },
   { name: 'NoteTasks', component: NoteTasksScreen, isPermitted: canCoordinate },
