@@ -1,6 +1,6 @@
 import { addProject } from '../../dev/studio/addProject.js';
 import { addRecipient, addTaskNotification } from '../support/notifications.js';
-import { fillField, getVisibleText, tapButton } from './actions.js';
+import { getVisibleText, tapButton } from './actions.js';
 import { getChatPath, getComposer, getHighlightedMessage } from './chat.js';
 import { expect, test } from './fixtures.js';
 import { getPushBanner, listPushes, tapPush, waitForPushRegistration } from './pushes.js';
@@ -21,7 +21,7 @@ test('acceptance 6: a mention sends a push, and a tap on it opens the chat at th
   const recipientPage = await openDevice(recipient);
   await waitForPushRegistration(recipient);
 
-  await fillField(senderPage, 'Message', '@Ra');
+  await getComposer(senderPage).pressSequentially('@Ra');
   await tapButton(senderPage, 'Mention Ravi Kumar');
   await getComposer(senderPage).pressSequentially('reel 2 is ready');
   await tapButton(senderPage, 'Send');

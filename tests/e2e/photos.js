@@ -37,3 +37,7 @@ export async function pickPhotos(page, photoCount = 1, size = {}) {
 export function denyPhotoAccess(page) {
   return page.evaluate(() => localStorage.setItem('photoAccess', 'denied'));
 }
+
+export function countStoredPhotos(page) {
+  return page.evaluate(async () => (await (await caches.open('postreel-media')).keys()).length);
+}

@@ -44,6 +44,16 @@ describe('with a recipient', () => {
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
+  test('a deleted notification does not keep the others unread', async () => {
+    const { id, projectId } = await addTaskNotification(studio, context);
+    const notifications = [
+      { id: 'deleted', projectId },
+      { id, projectId },
+    ];
+    await context.recipient.applyMutation('markNotificationsRead', { notifications });
+    expect(await studio.readDocument('notifications', id)).toMatchObject({ isRead: true });
+  });
+
   describe('push', () => {
     /** Under a new id, so that the emulator's own trigger has not handled it. */
     async function buildUnsentNotification(fields) {
