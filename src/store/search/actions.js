@@ -1,10 +1,5 @@
-import {
-  canCoordinate,
-  hasReportAction,
-  hasSection,
-  isAdmin,
-  REPORT_ACTIONS,
-} from '@postreel/functions/domain/permissions';
+import { canCoordinate, hasSection, isAdmin } from '@postreel/functions/domain/permissions';
+import { canUseReports } from '@postreel/functions/domain/reports/access';
 import { createTextIndex, searchTextIndex } from './textIndex';
 
 const canSchedule = member => canCoordinate(member) && hasSection(member, 'schedules');
@@ -127,7 +122,7 @@ const ACTIONS = [
     keywords: 'export pdf csv',
     icon: 'summarize',
     routeName: 'Reports',
-    isPermitted: member => REPORT_ACTIONS.some(action => hasReportAction(member, action)),
+    isPermitted: canUseReports,
   },
   {
     title: 'Import deliveries',
