@@ -12,6 +12,8 @@ import { selectToday } from '../../store/clock/clockSlice';
 import { selectSortedNodes } from '../../store/projects/nodeSelectors';
 import { getNodeTypeLabel, hasOwnTitle } from './nodeLabels';
 
+const MAX_SHORT_TITLE_LENGTH = 30;
+
 export const NodeSummary = ({ node }) => {
   const today = useSelector(selectToday);
   const percent = useSelector(state =>
@@ -21,7 +23,9 @@ export const NodeSummary = ({ node }) => {
   return (
     <Card className="mt-1 flex-row items-center gap-3 p-3.5">
       <View className="flex-1 gap-1">
-        <Text variant="title">{node.title}</Text>
+        <Text variant={node.title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title'}>
+          {node.title}
+        </Text>
         <View className="flex-row flex-wrap items-center gap-1.5">
           {hasOwnTitle(node) && <Pill label={getNodeTypeLabel(node)} />}
           {percent === 100 && <Pill label="Done" tone="success" />}

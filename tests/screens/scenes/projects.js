@@ -1,7 +1,6 @@
 import { addProject, getRelativeDate } from '../../../dev/studio/addProject.js';
 import { createStudio } from '../../../dev/studio/createStudio.js';
 import { fillField, openTab, pickDate, pickOption, tapButton } from '../../e2e/actions.js';
-import { buildNewNode } from '../../support/memory/createProjectFixture.js';
 
 const SERIES_PATH = '/projects/monsoon-tapes';
 const EPISODE_PATH = `${SERIES_PATH}?nodeId=monsoon-tapes-ep3`;
@@ -29,7 +28,7 @@ async function createLongTitleAdmin() {
       projectId,
       type,
       parentId,
-      nodes: [buildNewNode(type, { title: LONG_TITLE, ...fields })],
+      nodes: [{ nodeId: type, title: LONG_TITLE, number: null, dueDate: null, ...fields }],
     });
   await addNode('branch', null);
   await addNode('episode', 'branch', { number: 1, dueDate: getRelativeDate(2) });
