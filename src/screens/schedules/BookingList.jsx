@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { formatCount, formatDayHeading } from '@postreel/functions/domain/format';
 import { Card } from '../../components/Card';
 import { List } from '../../components/List';
+import { ListCell } from '../../components/ListCell';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { BookingRow } from './BookingRow';
@@ -47,6 +48,7 @@ export const BookingList = ({ days, placeholder }) => {
     <List
       items={rows}
       hasGaps={false}
+      CellRendererComponent={ListCell}
       getItemType={row => (row.booking ? 'booking' : 'heading')}
       renderItem={renderRow}
       placeholder={placeholder}
