@@ -8,6 +8,7 @@ import { getRowLayout } from './getRowLayout';
 import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import { PageLoader } from './PageLoader';
+import { useBottomAnchor } from './useBottomAnchor';
 import { useMessageTarget } from './useMessageTarget';
 import { useReadReceipt } from './useReadReceipt';
 import { useUnreadDivider } from './useUnreadDivider';
@@ -25,7 +26,6 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
   const range = useMessageRange(projectId);
   const { status, messages, rangeKey, older, newer } = range;
   const listRef = useRef(null);
-  const heightRef = useRef(0);
   const [loadedRangeKey, setLoadedRangeKey] = useState(null);
   const [lastVisibleId, setLastVisibleId] = useState(null);
   const divider = useUnreadDivider(projectId, messages, isFocused);
@@ -35,6 +35,7 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
     listRef,
     isListLoaded,
   });
+  const handleLayout = useBottomAnchor({ listRef, isListLoaded });
   const lastVisibleIndex = messages.findLastIndex(({ id }) => id === lastVisibleId);
   useReadReceipt({ projectId, messages, lastVisibleIndex, isFocused });
 
@@ -49,20 +50,17 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
     clearTarget();
     if (newer.hasMore) {
       range.includeLatest();
-    } else {
-      listRef.current?.scrollToEnd({ animated: false });
+    } else if (isListLoaded) {
+      // `scrollToEnd` scrolls a second time after a delay, which would undo a tap on a quote.
+      listRef.current?.scrollToIndex({
+        index: messages.length - 1,
+        viewPosition: 1,
+        viewOffset: CONTENT_PADDING.paddingBottom,
+        animated: false,
+      });
     }
   };
   useImperativeHandle(ref, () => ({ scrollToLatest }));
-
-  // Viewability is reported with a delay, so it still describes the list before the keyboard opened.
-  const handleLayout = ({ nativeEvent: { layout } }) => {
-    const isAtEnd = !newer.hasMore && lastVisibleIndex === messages.length - 1;
-    if (layout.height < heightRef.current && isAtEnd && targetIndex < 0) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-    heightRef.current = layout.height;
-  };
 
   const handleViewableItems = useCallback(
     ({ viewableItems }) => setLastVisibleId(viewableItems.at(-1)?.item.id),
