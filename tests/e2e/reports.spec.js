@@ -109,3 +109,39 @@ test('the Post Report opens offline, and a figure opens its records', async ({
 
   await expect(getVisibleText(page, 'IMF master')).toBeVisible();
 });
+
+test('a preview warns that an unsent edit is not included', async ({ studio, openDevice }) => {
+  const { id: projectId } = await addProject(studio);
+  const item = { projectId, nodeId: projectId, text: 'Picture lock', done: false, doneBy: null };
+  await studio.writeDocument('checklistItems', { ...item, position: 0 });
+  const page = await openDevice(studio.admin, `/post-report/${projectId}`);
+  await tapButton(page, /^Checklists 0%/);
+  await setAirplaneMode(page, true);
+  await page.getByRole('checkbox', { name: 'Picture lock' }).click();
+  await tapButton(page, 'Back');
+
+  await tapButton(page, 'Export this report');
+  await tapButton(page, 'Preview');
+
+  await expect(
+    getVisibleText(page, 'Your changes that haven’t synced yet are not in this report.'),
+  ).toBeVisible();
+});
+
+test('the Post Report’s tasks, hours and storage open their screens', async ({
+  studio,
+  openDevice,
+}) => {
+  const project = await addProject(studio);
+  const page = await openDevice(studio.admin, `/post-report/${project.id}`);
+
+  for (const [figureName, heading] of [
+    [/^Open tasks/, /tasks/i],
+    [/^Hours/, /Team hours/i],
+    [/^Storage/, /Data Centre/],
+  ]) {
+    await tapButton(page, figureName);
+    await expect(page.getByRole('heading', { name: heading }).first()).toBeVisible();
+    await tapButton(page, 'Back');
+  }
+});

@@ -18,9 +18,11 @@ function buildCsvRows({ project, progress }) {
   return [
     ['', ALL_DEPARTMENTS, progress.percent, progress.change, project.deliveryDate],
     ...progress.departments.map(({ name, percent, change }) => ['', name, percent, change, '']),
-    ...progress.nodeRows.flatMap(({ label, records, percent, change, dueDate }) => [
+    ...progress.nodeRows.flatMap(({ label, cells, percent, change, dueDate }) => [
       [label, ALL_DEPARTMENTS, percent, change, dueDate ?? ''],
-      ...records.map(record => [label, record.department, record.percent, record.change, '']),
+      ...cells.flatMap((cell, index) =>
+        cell ? [[label, progress.departments[index].name, cell.percent, cell.change, '']] : [],
+      ),
     ]),
   ].map(row => [project.name, ...row]);
 }

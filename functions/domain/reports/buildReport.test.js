@@ -41,6 +41,18 @@ describe('project status', () => {
     });
   });
 
+  test('the CSV has a row for the project, each department, and each department of an episode', () => {
+    const activity = [buildPercentActivity('2027-01-05T12:00+05:30', 40, 80)];
+    expect(buildStatus({ activity }).csv.rows.map(row => row.slice(1, 5))).toEqual([
+      ['', 'All departments', 60, 20],
+      ['', 'Edit', 40, 0],
+      ['', 'Sound', 80, 40],
+      ['Episode 1', 'All departments', 60, 20],
+      ['Episode 1', 'Edit', 40, 0],
+      ['Episode 1', 'Sound', 80, 40],
+    ]);
+  });
+
   test('takes the change from the activity within the period', () => {
     const activity = [
       buildPercentActivity('2027-01-03T12:00+05:30', 0, 30),

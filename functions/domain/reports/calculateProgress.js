@@ -1,7 +1,8 @@
 import { groupBy } from '../arrays.js';
 import { getNodeRisk } from '../attention/risks.js';
 import { sortNodes } from '../projects/nodes.js';
-import { getLeafNodes, getMeanPercent, getProjectPercent } from '../projects/progress.js';
+import { getMeanPercent, getProjectPercent } from '../projects/progress.js';
+import { buildProgressTable } from '../projects/progressTable.js';
 
 const GRID_LEGEND = 'Percent complete. A tick means finished, and ! means past its due date.';
 
@@ -17,50 +18,53 @@ export function getNodeLabels(nodes) {
   );
 }
 
-function getMeanChange(records) {
-  return getMeanPercent(records.map(({ change }) => ({ percent: change }))) || 0;
-}
-
-/**
- * One project's progress by department and by node. Each `change` is the percentage points that
- * `activity`, the project's percent changes within a period, added.
- */
-export function calculateProgress({ project, nodes, departmentProgress, activity = [], today }) {
+/** Copies of `records` whose `percent` is the percentage points that `activity` added. */
+function listChangeRecords(records, activity) {
   const activityByProgressId = groupBy(activity, ({ details }) => details.progressId);
-  const records = departmentProgress.map(record => ({
+  return records.map(record => ({
     ...record,
-    change: (activityByProgressId.get(record.id) ?? []).reduce(
+    percent: (activityByProgressId.get(record.id) ?? []).reduce(
       (sum, { details }) => sum + details.newPercent - details.oldPercent,
       0,
     ),
   }));
-  const recordsByNodeId = groupBy(records, record => record.nodeId);
+}
+
+/**
+ * One project's progress by department and by node. Each `change` is the percentage points that
+ * `activity`, the project's percent changes within a period, added. A node has one item in `cells`
+ * for each department, or null if it lacks that department.
+ */
+export function calculateProgress({ project, nodes, departmentProgress, activity = [], today }) {
+  const scope = { project, nodeId: project.id, nodes: sortNodes(nodes) };
+  const table = buildProgressTable({ ...scope, progressRecords: departmentProgress });
+  const changeTable = buildProgressTable({
+    ...scope,
+    progressRecords: listChangeRecords(departmentProgress, activity),
+  });
   const nodeLabels = getNodeLabels(nodes);
-  const nodeRows = getLeafNodes(sortNodes(nodes)).map(node => {
-    const nodeRecords = recordsByNodeId.get(node.id) ?? [];
-    return {
+  const nodeRows = table.rows.flatMap(({ node, isGroup, cells }, rowIndex) => {
+    const changeCells = changeTable.rows[rowIndex].cells;
+    const row = {
       ...node,
       label: nodeLabels.get(node.id),
-      records: nodeRecords,
-      change: getMeanChange(nodeRecords),
+      cells: cells.map(
+        (cell, index) => cell && { percent: cell.percent, change: changeCells[index].percent },
+      ),
+      change: getMeanPercent(changeCells.filter(Boolean)),
       isOverdue: getNodeRisk(node, node.percent, today) === 'overdue',
     };
+    return isGroup ? [] : [row];
   });
-  const countedRecords =
-    nodes.length > 0
-      ? nodeRows.flatMap(row => row.records)
-      : (recordsByNodeId.get(project.id) ?? []);
-  const recordsByDepartment = groupBy(countedRecords, record => record.department);
-  const departments = [...new Set([...project.departments, ...recordsByDepartment.keys()])]
-    .filter(name => recordsByDepartment.has(name))
-    .map(name => ({
-      name,
-      percent: getMeanPercent(recordsByDepartment.get(name)),
-      change: getMeanChange(recordsByDepartment.get(name)),
-    }));
+  const departments = table.departments.map(({ name, percent }, index) => ({
+    name,
+    percent,
+    change: changeTable.departments[index].percent,
+  }));
+  const parts = nodes.length > 0 ? nodeRows : departments;
   return {
     percent: getProjectPercent(project, nodes),
-    change: getMeanChange(nodes.length > 0 ? nodeRows : countedRecords),
+    change: getMeanPercent(parts.map(({ change }) => ({ percent: change }))),
     departments,
     nodeRows,
     nodeLabels,
@@ -82,11 +86,9 @@ export function getNodeProgressTitle(nodeRows) {
 
 export function buildProgressGrid({ departments, nodeRows }) {
   const columns = departments.map(({ name }) => name);
-  const rows = nodeRows.map(({ label, records, percent, change, isOverdue }) => ({
+  const rows = nodeRows.map(({ label, cells, percent, change, isOverdue }) => ({
     label,
-    percents: columns.map(
-      name => records.find(record => record.department === name)?.percent ?? null,
-    ),
+    percents: cells.map(cell => cell?.percent ?? null),
     percent,
     change,
     isOverdue,
