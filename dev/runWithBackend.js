@@ -1,4 +1,4 @@
-// Usage: node dev/runWithBackend.js [--preview] [--firestore-only] -- COMMAND [ARGUMENTS]
+// Usage: node dev/runWithBackend.js [--preview [--bundle=FILE]] [--firestore-only] -- COMMAND [ARGUMENTS]
 // Runs a command against an empty, temporary backend, on other ports than `npm run dev` uses.
 import { parseArgs } from 'node:util';
 
@@ -11,12 +11,19 @@ const { startBackend } = await import('./backend/startBackend.js');
 
 const { values: options, positionals: command } = parseArgs({
   allowPositionals: true,
-  options: { preview: { type: 'boolean' }, 'firestore-only': { type: 'boolean' } },
+  options: {
+    preview: { type: 'boolean' },
+    bundle: { type: 'string' },
+    'firestore-only': { type: 'boolean' },
+  },
 });
 
 await runUntilStopped(async onStarted => {
   const emulatorNames = options['firestore-only'] ? ['firestore'] : undefined;
-  await startBackend({ emulatorNames, hasPreview: options.preview }, onStarted);
+  await startBackend(
+    { emulatorNames, hasPreview: options.preview, bundleFile: options.bundle },
+    onStarted,
+  );
   console.log(`Backend ready on port base ${process.env.POSTREEL_PORT_BASE}.`);
   return runProgram(command, onStarted);
 });

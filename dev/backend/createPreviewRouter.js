@@ -24,10 +24,21 @@ async function buildStylesheet() {
   return css;
 }
 
-/** Serves the app for the browser at every path that nothing else claims, and the dev page at `/dev`. */
-export async function createPreviewRouter() {
+/** Serves the prebuilt `bundleFile` if there is one, and otherwise bundles the source on request. */
+async function startBundler(bundleFile) {
+  if (bundleFile) {
+    return {
+      middleware: (request, response) => response.sendFile(bundleFile, { root: ROOT_DIRECTORY }),
+      end: () => {},
+    };
+  }
   const config = await Metro.loadConfig({ config: resolvePath('dev/preview/metro.config.cjs') });
-  const metro = await Metro.createConnectMiddleware(config, { watch: !process.env.CI });
+  return Metro.createConnectMiddleware(config, { watch: !process.env.CI });
+}
+
+/** Serves the app for the browser at every path that nothing else claims, and the dev page at `/dev`. */
+export async function createPreviewRouter(bundleFile) {
+  const metro = await startBundler(bundleFile);
   const router = Router()
     .use('/dev/page', express.static(resolvePath('dev/page')))
     .use('/dev/fonts', express.static(resolvePath('src/assets/fonts')))

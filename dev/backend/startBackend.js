@@ -42,7 +42,7 @@ async function buildPreviewBundle() {
  * each part to `onStarted`. Without `dataDirectory`, all data is temporary.
  */
 export async function startBackend(
-  { emulatorNames = ['auth', 'firestore', 'functions'], hasPreview, dataDirectory },
+  { emulatorNames = ['auth', 'firestore', 'functions'], hasPreview, bundleFile, dataDirectory },
   onStarted,
 ) {
   assertProgramsInstalled();
@@ -63,7 +63,7 @@ export async function startBackend(
   await once(app.listen(PORTS.web, HOST), 'listening');
 
   async function startPreview() {
-    const preview = await createPreviewRouter();
+    const preview = await createPreviewRouter(bundleFile);
     onStarted(preview.stop);
     app.use(preview.router);
     await buildPreviewBundle();

@@ -27,6 +27,9 @@
       * {
         scrollbar-width: none;
       }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background: white !important;
+      }
       input,
       textarea {
         outline: none;

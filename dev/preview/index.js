@@ -1,31 +1,4 @@
-import { getFirestore, terminate } from 'firebase/firestore';
-import { AppRegistry } from 'react-native';
-import { registerApp } from '../../src/registerApp';
-import { SESSION_KEY } from '../../src/store/storageKeys';
 import { createPreviewServices } from './createPreviewServices';
+import { startPreview } from './startPreview';
 
-/** `?login=<email>` stores a session before the app starts, as an earlier sign-in would have. */
-async function applyTestLogin({ backend, storage }) {
-  const url = new URL(window.location.href);
-  const email = url.searchParams.get('login');
-  if (email) {
-    const response = await fetch(`/dev/logins?email=${encodeURIComponent(email)}`, {
-      method: 'POST',
-    });
-    const { customToken, ...identity } = await response.json();
-    await backend.signIn(customToken);
-    await storage.setItem(SESSION_KEY, JSON.stringify(identity));
-    url.searchParams.delete('login');
-    window.history.replaceState(null, '', url);
-  }
-}
-
-async function startPreview() {
-  const services = createPreviewServices();
-  window.endPreviewListeners = () => terminate(getFirestore());
-  await applyTestLogin(services);
-  registerApp(services);
-  AppRegistry.runApplication('Postreel', { rootTag: document.getElementById('root') });
-}
-
-startPreview();
+startPreview(createPreviewServices());

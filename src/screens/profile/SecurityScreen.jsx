@@ -37,7 +37,7 @@ export const SecurityScreen = () => {
         <RowGroup>
           <SwitchRow
             title="App lock"
-            subtitle="Ask for your passcode at launch and after a minute away"
+            subtitle="At launch and after a minute away"
             leading={<IconTile icon="lock" />}
             value={isAppLockEnabled}
             onChange={changeAppLock}
