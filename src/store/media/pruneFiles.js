@@ -1,8 +1,8 @@
 import { sortBy } from '@postreel/functions/domain/arrays';
 import { canReadMedia, parseMediaKey } from '@postreel/functions/domain/media/keys';
-import { getMutation } from '@postreel/functions/domain/runMutation';
 import { getAreaPrefix } from '../storageKeys';
 import { readValues } from '../storedValues';
+import { getMediaKeys } from '../sync/outbox/uploadMedia';
 
 export const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 
@@ -14,9 +14,7 @@ async function listUnsentKeys(storage, uploaders) {
   const outboxes = await Promise.all(
     uploaders.map(scope => readValues(storage, getAreaPrefix(scope, 'outbox'))),
   );
-  return outboxes
-    .flat()
-    .flatMap(([, { name, payload }]) => getMutation(name).getMediaKeys?.(payload) ?? []);
+  return outboxes.flat().flatMap(([, entry]) => getMediaKeys(entry));
 }
 
 function listUploaders(storedFiles) {
