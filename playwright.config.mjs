@@ -1,3 +1,4 @@
+import './dev/useEmulators.js';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/backend/prerequisites.js';
 import { WEB_ORIGIN } from './dev/environment.js';

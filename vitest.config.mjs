@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globals: true,
+    setupFiles: ['dev/useEmulators.js'],
     include: [
       'functions/**/*.test.js',
       'dev/**/*.test.js',

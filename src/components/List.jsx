@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
+import { ListCell } from './ListCell';
 import { ScrollContent, useContentPadding } from './ScrollContent';
 
 // FlashList would otherwise keep the first visible row still and hide a row inserted above it.
@@ -26,6 +27,7 @@ export const List = ({ items, header, footer, placeholder, hasGaps = true, ...pr
     <FlashList
       data={items}
       keyExtractor={getItemId}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header || null}
       ListFooterComponent={footer || null}
       ItemSeparatorComponent={hasGaps ? Gap : undefined}

@@ -12,42 +12,30 @@ async function addCaller(studio, access) {
 }
 
 async function createCallers() {
-  const [studio, otherStudio] = await Promise.all([createStudio(), createStudio()]);
-  const [
-    admin,
-    coordinator,
-    member,
-    coordinatorWithoutProject,
-    memberWithoutProject,
-    withoutSections,
-    removed,
-    revoked,
-    outsider,
-  ] = await Promise.all([
-    addCaller(studio, { role: 'admin' }),
-    addCaller(studio, { role: 'coordinator' }),
-    addCaller(studio, { role: 'member' }),
-    addCaller(studio, { role: 'coordinator' }),
-    addCaller(studio, { role: 'member' }),
-    addCaller(studio, { role: 'coordinator', projectIds: 'all', sections: [] }),
-    addCaller(studio, { role: 'admin' }),
-    addCaller(studio, { role: 'admin' }),
-    addCaller(otherStudio, { role: 'admin' }),
-  ]);
-  await studio.writeDocument('members', { id: removed.uid, status: 'removed' });
-  await getDocumentReference(revoked, 'sessions', revoked.client.sessionId).delete();
-  return {
+  const studio = await createStudio();
+  const callers = {
     studio,
-    admin,
-    coordinator,
-    member,
-    coordinatorWithoutProject,
-    memberWithoutProject,
-    withoutSections,
-    removed,
-    revoked,
-    outsider,
+    admin: await addCaller(studio, { role: 'admin' }),
+    coordinator: await addCaller(studio, { role: 'coordinator' }),
+    member: await addCaller(studio, { role: 'member' }),
+    coordinatorWithoutProject: await addCaller(studio, { role: 'coordinator' }),
+    memberWithoutProject: await addCaller(studio, { role: 'member' }),
+    withoutSections: await addCaller(studio, {
+      role: 'coordinator',
+      projectIds: 'all',
+      sections: [],
+    }),
+    removed: await addCaller(studio, { role: 'admin' }),
+    revoked: await addCaller(studio, { role: 'admin' }),
+    outsider: await addCaller(await createStudio(), { role: 'admin' }),
   };
+  await studio.writeDocument('members', { id: callers.removed.uid, status: 'removed' });
+  await getDocumentReference(
+    callers.revoked,
+    'sessions',
+    callers.revoked.client.sessionId,
+  ).delete();
+  return callers;
 }
 
 /**

@@ -68,9 +68,16 @@ const CASES = [
   ['newsItems', {}, ['admin', 'outsider']],
   ['accounts/member/sessions', {}, ['member']],
   ['accounts/revoked/sessions', {}, []],
-  ...['invites', 'signInCodes', 'rateLimits', `${ORG}/mutationOutcomes`, `${ORG}/locks`].map(
-    path => [path, {}, []],
-  ),
+  ...[
+    'invites',
+    'accountEmails',
+    'pushes',
+    'triggerRuns',
+    'signInCodes',
+    'rateLimits',
+    `${ORG}/mutationOutcomes`,
+    `${ORG}/locks`,
+  ].map(path => [path, {}, []]),
 ];
 
 let rules;

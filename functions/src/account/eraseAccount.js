@@ -4,6 +4,7 @@ import { getDocumentReference } from '../documents.js';
 import { auth, firestore } from '../firebase.js';
 import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
 import { writeChanges } from '../mutations/writeChanges.js';
+import { getEmailReference } from '../signIn/sessions.js';
 
 const PERSONAL_COLLECTIONS = ['notifications', 'recentProjects', 'supportTickets'];
 
@@ -28,10 +29,11 @@ function erasePersonalRecords(orgId, uid, mediaStore) {
 }
 
 /** Removes the sign-in and personal details of an account that is in no organization. */
-export async function eraseAccount({ id: uid, formerOrgIds = [] }, mediaStore) {
+export async function eraseAccount({ id: uid, email, formerOrgIds = [] }, mediaStore) {
   for (const orgId of formerOrgIds) {
     await erasePersonalRecords(orgId, uid, mediaStore);
   }
+  await getEmailReference(email).delete();
   await firestore.recursiveDelete(getDocumentReference({}, 'accounts', uid));
   await auth.deleteUser(uid);
 }

@@ -1,19 +1,25 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { createId } from '../../domain/ids.js';
 import { readSnapshot } from '../../domain/timestamps.js';
+import { hashKey } from '../consumeRateLimit.js';
 import { getDocumentReference, readDocument, serializeDocument } from '../documents.js';
 import { auth, firestore } from '../firebase.js';
+
+/** The document that makes an address unique, and names its account. */
+export function getEmailReference(email) {
+  return firestore.collection('accountEmails').doc(hashKey(email));
+}
 
 /** Returns the account of `email`, and creates it at its first sign-in. */
 export function ensureAccount(email) {
   return firestore.runTransaction(async transaction => {
-    const query = firestore.collection('accounts').where('email', '==', email);
-    const [snapshot] = (await transaction.get(query)).docs;
-    if (snapshot) {
-      return readSnapshot(snapshot);
+    const uid = (await transaction.get(getEmailReference(email))).get('uid');
+    if (uid) {
+      return readSnapshot(await transaction.get(getDocumentReference({}, 'accounts', uid)));
     }
     const account = { id: createId(), email, displayName: '', orgId: null, revision: 1 };
     transaction.create(getDocumentReference({}, 'accounts', account.id), account);
+    transaction.create(getEmailReference(email), { uid: account.id });
     return account;
   });
 }

@@ -7,6 +7,9 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 const TOP_CLEARANCE = 24;
+// A sideways drag belongs to the content, such as a slider.
+const PAN_ACTIVATION_RANGE = [-4, 4];
+const PAN_FAILURE_RANGE = [-8, 8];
 
 function useAndroidBackButton(onPress) {
   useEffect(() => {
@@ -67,6 +70,8 @@ export const Sheet = ({ title, isLocked = false, onClose, children }) => {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={PAN_ACTIVATION_RANGE}
+      failOffsetX={PAN_FAILURE_RANGE}
       enablePanDownToClose={!isLocked}
       maxDynamicContentSize={height - insets.top - TOP_CLEARANCE}
       backdropComponent={isLocked ? InertBackdrop : Backdrop}

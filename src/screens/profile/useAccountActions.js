@@ -3,14 +3,14 @@ import { formatCount } from '@postreel/functions/domain/format';
 import { useConfirm } from '../../components/sheets/SheetProvider';
 import { showError } from '../../components/toasts';
 import { runIdentityCommand, runSignOutCommand, signOut } from '../../store/session/thunks';
-import { selectRefusedEntries, selectUnsentEntries } from '../../store/sync/outboxSlice';
+import { isSilentEntry, selectEntries } from '../../store/sync/outboxSlice';
 
 /** The actions that end a session or a membership. Each asks first, and warns of unsent changes. */
 export function useAccountActions() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const unsavedCount = useSelector(
-    state => selectUnsentEntries(state).length + selectRefusedEntries(state).length,
+    state => selectEntries(state).filter(entry => !isSilentEntry(entry)).length,
   );
   const warning =
     unsavedCount > 0

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { formatCount, formatDayHeading } from '@postreel/functions/domain/format';
 import { Card } from '../../components/Card';
 import { List } from '../../components/List';
-import { ListCell } from '../../components/ListCell';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { BookingRow } from './BookingRow';
@@ -48,7 +47,6 @@ export const BookingList = ({ days, placeholder }) => {
     <List
       items={rows}
       hasGaps={false}
-      CellRendererComponent={ListCell}
       getItemType={row => (row.booking ? 'booking' : 'heading')}
       renderItem={renderRow}
       placeholder={placeholder}
