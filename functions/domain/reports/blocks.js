@@ -1,3 +1,4 @@
+import { summarizeDeliveries } from '../deliveries/summary.js';
 import { formatDate, joinParts } from '../format.js';
 import { DELIVERY_STATUS_LABELS, PROJECT_STATUS_LABELS } from '../labels.js';
 
@@ -52,9 +53,10 @@ export function buildStatusCell(status) {
 }
 
 export function listDeliverySegments(deliveries) {
+  const { counts } = summarizeDeliveries(deliveries);
   return Object.entries(DELIVERY_TONES).map(([status, tone]) => ({
     label: DELIVERY_STATUS_LABELS[status],
-    count: deliveries.filter(delivery => delivery.status === status).length,
+    count: counts[status],
     tone,
   }));
 }

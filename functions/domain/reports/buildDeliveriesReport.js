@@ -1,4 +1,5 @@
 import { getVersionedTitle } from '../deliveries/describeDelivery.js';
+import { summarizeDeliveries } from '../deliveries/summary.js';
 import { formatCount, joinParts } from '../format.js';
 import { DELIVERY_STATUS_LABELS } from '../labels.js';
 import { buildProjectBlocks, buildStatusCell, createDateFormatter } from './blocks.js';
@@ -50,13 +51,13 @@ function getRowLabel({ episode, delivery }) {
 }
 
 function buildFigures(rows) {
-  const countStatus = status => rows.filter(row => row.delivery.status === status).length;
+  const { counts } = summarizeDeliveries(rows.map(row => row.delivery));
   const overdueCount = rows.filter(row => row.isOverdue).length;
   const figures = [
-    ['Accepted', countStatus('accepted'), `of ${rows.length} due in the period`, 'success'],
-    ['Sent', countStatus('sent'), 'awaiting a reply', 'review'],
-    ['Rejected', countStatus('rejected'), 'to be redone', 'danger'],
-    ['Pending', countStatus('pending'), `${overdueCount} overdue`, overdueCount > 0 && 'warning'],
+    ['Accepted', counts.accepted, `of ${rows.length} due in the period`, 'success'],
+    ['Sent', counts.sent, 'awaiting a reply', 'review'],
+    ['Rejected', counts.rejected, 'to be redone', 'danger'],
+    ['Pending', counts.pending, `${overdueCount} overdue`, overdueCount > 0 && 'warning'],
   ].map(([label, count, caption, tone]) => ({
     label,
     value: String(count),

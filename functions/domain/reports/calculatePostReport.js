@@ -1,5 +1,6 @@
 import { groupBy } from '../arrays.js';
 import { listStorageTotalsBy, sumSizeGb } from '../dataCentre/totals.js';
+import { summarizeDeliveries } from '../deliveries/summary.js';
 import { DATA_ASSET_STATUS_LABELS, TASK_STATUS_LABELS } from '../labels.js';
 import { sortNodes } from '../projects/nodes.js';
 import { isTaskOpen, isTaskOverdue } from '../tasks/rules.js';
@@ -27,7 +28,7 @@ function calculateTasks(tasks, today) {
 function calculateDeliveries(deliveries, today) {
   return {
     totalCount: deliveries.length,
-    acceptedCount: deliveries.filter(delivery => delivery.status === 'accepted').length,
+    acceptedCount: summarizeDeliveries(deliveries).counts.accepted,
     overdueCount: deliveries.filter(createOverduePredicate(today)).length,
     segments: listDeliverySegments(deliveries),
   };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { summarizeDeliveries } from '@postreel/functions/domain/deliveries/summary';
 import { formatCount, joinParts } from '@postreel/functions/domain/format';
 import { isTaskOpen } from '@postreel/functions/domain/tasks/rules';
 import { Card } from '../../components/Card';
@@ -25,7 +26,7 @@ const ProjectRow = ({ project }) => {
   const percent = useSelector(state => selectProjectPercent(state, project.id));
   const tasks = useSelector(state => selectDocuments(state, 'tasks', project.id));
   const deliveries = useSelector(state => selectDocuments(state, 'deliveries', project.id));
-  const acceptedCount = deliveries.filter(delivery => delivery.status === 'accepted').length;
+  const acceptedCount = summarizeDeliveries(deliveries).counts.accepted;
   return (
     <Card
       className="flex-row items-center gap-3 p-3"

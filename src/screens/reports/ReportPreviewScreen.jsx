@@ -92,6 +92,8 @@ export const ReportPreviewScreen = ({ navigation, route }) => {
   return (
     <Screen title={canPreview ? 'Preview' : 'Export'}>
       <List
+        // The preview has no control of its own through which a keyboard could scroll it.
+        tabIndex={0}
         items={blocks}
         getItemType={block => block.type}
         renderItem={({ item }) => <ReportBlock block={item} />}
