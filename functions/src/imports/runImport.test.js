@@ -138,6 +138,11 @@ describe('deliveries', () => {
     expect(outcomes.map(outcome => outcome.type)).toEqual(['new', 'faulty', 'new']);
   });
 
+  test('an episode cell that is neither a number nor a title is faulty', async () => {
+    const { outcomes } = await previewLines(['Episode,Title,Due', 'n/a,Mix,2027-02-15']);
+    expect(outcomes[0].detail).toBe('No episode or branch is called “n/a”');
+  });
+
   test('an episode number that two branches have is faulty', async () => {
     await addSeason(1);
     await addSeason(2);

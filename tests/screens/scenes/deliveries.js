@@ -1,4 +1,7 @@
+import { addProject } from '../../../dev/studio/addProject.js';
+import { createStudio } from '../../../dev/studio/createStudio.js';
 import { fillField, getSheet, tapButton } from '../../e2e/actions.js';
+import { addDelivery } from '../../support/deliveries.js';
 
 const EPISODE_PATH = '/projects/monsoon-tapes/Deliveries?nodeId=monsoon-tapes-ep3';
 const TVC_PATH = '/projects/chai-masti/Deliveries';
@@ -20,7 +23,22 @@ async function selectLanguageGroup(page) {
   await tapButton(page, 'Select all Bengali');
 }
 
+async function createAdminWithLongTitles() {
+  const studio = await createStudio();
+  const { id: projectId } = await addProject(studio, { projectId: 'long-titles' });
+  const title = 'காவேரி சாலை தமிழ் டப்பிங் இறுதிக் கலவை '.repeat(2).trim();
+  await addDelivery(studio.admin, projectId, { title, recipient: title, dueDate: '2024-03-01' });
+  await addDelivery(studio.admin, projectId, { title, status: 'rejected' });
+  return studio.admin;
+}
+
 export const scenes = [
+  {
+    name: 'long-titles',
+    path: '/projects/long-titles/Deliveries',
+    user: createAdminWithLongTitles,
+    readyText: '0 of 2 accepted',
+  },
   { name: 'timeline', path: EPISODE_PATH, readyText: '2 of 5 accepted' },
   {
     name: 'project',
