@@ -30,6 +30,8 @@ export const ActivityScreen = ({ route }) => {
       <List
         items={rows}
         hasGaps={false}
+        // No row is a control, so a keyboard scrolls the list only if the list takes the focus.
+        tabIndex={0}
         renderItem={({ item }) => <ActivityRow record={item.record} date={item.date} />}
         onEndReached={loadOlderRows}
         footer={FOOTERS[status]}
