@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { compareMessages } from '@postreel/functions/domain/chat/conversations';
 import { getReceiptStatus, getRecipientPositions } from '@postreel/functions/domain/chat/receipts';
 import { selectUid } from '../session/sessionSlice';
@@ -13,8 +14,11 @@ const buildUnsentMessage = weakMapMemoize((entry, senderUid) => {
   return { ...fields, id: messageId, senderUid, createdAt: entry.occurredAt, entry };
 });
 
-const selectMessageEntries = createSelector([selectEntries], entries =>
-  entries.filter(entry => entry.name === 'sendMessage'),
+// Other entries, such as the receipts that scrolling queues, must not change the list of messages.
+const selectMessageEntries = createSelector(
+  [selectEntries],
+  entries => entries.filter(entry => entry.name === 'sendMessage'),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectMessagesById = (state, projectId) => selectGroup(state, 'messages', projectId);

@@ -57,9 +57,9 @@ const chatScenes = [
       await page.getByText('Sound can start tonight').waitFor();
       await setAirplaneMode(page, true);
       await sendMessage(page, 'Drive HDD-014 is back in the vault.');
-      await page.getByText('Not sent').waitFor({ timeout: 40000 });
+      await page.getByText('· Not sent').waitFor({ timeout: 40000 });
     },
-    readyText: 'Retry',
+    readyText: 'Discard',
   },
 ];
 

@@ -5,6 +5,12 @@ import { showError } from '../../../components/toasts';
 import { createUnreachableRefusal } from '../../../store/errors';
 
 const HIGHLIGHT_DURATION_MS = 3000;
+const MAX_SCROLL_ATTEMPT_COUNT = 3;
+
+function isIndexVisible(list, index) {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return index >= startIndex && index <= endIndex;
+}
 
 /**
  * `showMessage(messageId)` loads a message if necessary, scrolls to it and highlights it. The
@@ -42,14 +48,26 @@ export function useMessageTarget({ range, listRef, isListLoaded }) {
     }
   }, [missingId, showMessage]);
 
-  // Messages that load around the target move it, so the scroll repeats while it is highlighted.
-  const messageCount = range.messages.length;
+  // A change of the messages can move the target or make the list follow its end, even during the
+  // scroll. So the scroll repeats after such a change, and until the target is visible.
+  const { messages } = range;
   useEffect(() => {
-    if (canScroll) {
+    let isCurrent = true;
+    async function scrollToTarget(attemptCount) {
       const options = { index: targetIndex, viewPosition: 0.5, animated: !isMotionReduced };
-      listRef.current.scrollToIndex(options);
+      await listRef.current.scrollToIndex(options);
+      const canRepeat = isCurrent && attemptCount < MAX_SCROLL_ATTEMPT_COUNT;
+      if (canRepeat && !isIndexVisible(listRef.current, targetIndex)) {
+        await scrollToTarget(attemptCount + 1);
+      }
     }
-  }, [canScroll, target, targetIndex, messageCount, listRef, isMotionReduced]);
+    if (canScroll) {
+      scrollToTarget(1);
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [canScroll, target, targetIndex, messages, listRef, isMotionReduced]);
 
   useEffect(() => {
     const timer = canScroll ? setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS) : null;
