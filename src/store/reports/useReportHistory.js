@@ -26,6 +26,7 @@ export function useReportHistory() {
       collection: 'reports',
       mode: 'snapshot',
       filters: [['createdBy', '==', member.uid]],
+      changeFilters: [['createdBy', '==', member.uid]],
       orderBy: ['createdAt', 'desc'],
       limit: HISTORY_LENGTH,
     },

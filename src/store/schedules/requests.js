@@ -17,6 +17,7 @@ export function getWeekBookingsRequest(date, permittedProjectIds) {
     mode: 'snapshot',
     projectIds: permittedProjectIds && [NO_PROJECT, ...permittedProjectIds],
     filters: getWeekFilters(date),
+    changeFilters: [],
   };
 }
 
@@ -25,7 +26,7 @@ export function getBusyIntervalsRequest(filters) {
 }
 
 export function getWeekBusyIntervalsRequest(date) {
-  return getBusyIntervalsRequest(getWeekFilters(date));
+  return { ...getBusyIntervalsRequest(getWeekFilters(date)), changeFilters: [] };
 }
 
 /** One booking, whatever its date. */

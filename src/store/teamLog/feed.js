@@ -34,6 +34,7 @@ export function getWindowRequest({ filter, permittedProjectIds, today, windowInd
       ? [filter.projectId]
       : permittedProjectIds && [NO_PROJECT, ...permittedProjectIds],
     filters: compactFilters([['authorUid', '==', filter.authorUid], ...dateFilters]),
+    changeFilters: compactFilters([['authorUid', '==', filter.authorUid]]),
   };
 }
 
