@@ -6,7 +6,7 @@ import { useColors } from '../theme/useColors';
 const TRANSITION = SharedTransition.duration(300);
 
 /** The screens that a card on Home opens. */
-const CARD_ROUTE_NAMES = ['MyTasks', 'Conversations', 'Schedules', 'Attention'];
+const CARD_ROUTE_NAMES = ['MyTasks', 'Conversations', 'Schedules', 'Attention', 'News'];
 
 /** Hidden tabs stay mounted inside the same boundary, where their tags would match too. */
 function useIsOnHiddenTab() {
