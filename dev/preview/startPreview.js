@@ -1,4 +1,4 @@
-import { getFirestore, terminate } from 'firebase/firestore';
+import { disableNetwork, getFirestore } from 'firebase/firestore';
 import { AppRegistry } from 'react-native';
 import { registerApp } from '../../src/registerApp';
 import { SESSION_KEY } from '../../src/store/storageKeys';
@@ -21,7 +21,7 @@ async function applyTestLogin({ backend, storage }) {
 
 /** `onBeforeRender` runs once the sign-in is done and only rendering is left. */
 export async function startPreview(services, onBeforeRender) {
-  window.endPreviewListeners = () => terminate(getFirestore());
+  window.endPreviewListeners = () => disableNetwork(getFirestore());
   await applyTestLogin(services);
   onBeforeRender?.();
   registerApp(services);

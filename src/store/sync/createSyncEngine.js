@@ -98,7 +98,7 @@ export function createSyncEngine({ store, services, scope }) {
     store.dispatch(syncStarted({ localValues: Object.fromEntries(localValues) }));
     stopFunctions = [
       watchState(store, selectServerMember, handleMemberChange),
-      watchState(store, selectPendingProjectIds, subscriptions.scheduleReconcile),
+      watchState(store, selectPendingProjectIds, subscriptions.refreshTargets),
       watchCoreRequests(),
       watchOrganization(),
       watchState(store, selectPendingEntries, sender.sendPending),

@@ -3,12 +3,9 @@ export const WHOLE_COLLECTION = 'all';
 
 const PROJECT_GROUPED_COLLECTIONS = [
   'activity',
-  'bookings',
   'checklistItems',
-  'dataAssets',
   'deliveries',
   'departmentProgress',
-  'logEntries',
   'messages',
   'nodes',
   'notes',

@@ -1,7 +1,13 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { applyChange, isLiveDocument } from '@postreel/functions/domain/changes';
 import { groupBy } from '../../utils/arrays';
-import { getGroupId, getGroupKey, parseGroupKey } from './groups';
+import {
+  getGroupId,
+  getGroupKey,
+  isGroupedByProject,
+  parseGroupKey,
+  WHOLE_COLLECTION,
+} from './groups';
 import { selectPendingEntries } from './outboxSlice';
 
 // These selectors return the server's documents with the outbox's pending changes on top. A result
@@ -60,9 +66,17 @@ export function selectDocument(state, collection, id, projectId) {
   return isLiveDocument(document) ? document : null;
 }
 
-/** One project's documents, or all documents of a collection that is not grouped by project. */
-export const selectDocuments = (state, collection, projectId) =>
-  listLiveDocuments(selectGroup(state, collection, projectId));
+const filterByProject = weakMapMemoize((documents, projectId) =>
+  documents.filter(document => document.projectId === projectId),
+);
+
+/** One project's documents. Without `projectId`, all of a collection that is not grouped by project. */
+export function selectDocuments(state, collection, projectId) {
+  const documents = listLiveDocuments(selectGroup(state, collection, projectId));
+  const isWholeGroup =
+    isGroupedByProject(collection) || !projectId || projectId === WHOLE_COLLECTION;
+  return isWholeGroup ? documents : filterByProject(documents, projectId);
+}
 
 const selectGroupIds = createSelector(
   [selectServerGroups, selectChangesByGroupKey, (state, collection) => collection],

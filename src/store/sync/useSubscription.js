@@ -11,13 +11,25 @@ export function useSyncEngine() {
   return useMemo(() => dispatch(getSyncEngine()), [dispatch]);
 }
 
+function useRequestStatus(requests) {
+  const { subscriptions } = useSyncEngine();
+  const isOnline = useSelector(selectIsOnline);
+  return useSyncExternalStore(subscriptions.observeStatus, () => {
+    const statuses = requests.map(subscriptions.getStatus);
+    const worstStatus = STATUS_PRIORITY.find(candidate => statuses.includes(candidate)) ?? 'ready';
+    if (worstStatus === 'restoring') {
+      return 'loading';
+    }
+    return worstStatus !== 'ready' && !isOnline ? 'offline' : worstStatus;
+  });
+}
+
 /**
  * Keeps the cache current for `requests` while the component is mounted; falsy ones are skipped.
  * Returns `ready`, or why the documents have never been stored: `loading`, `offline` or `failed`.
  */
 export function useSubscription(...requests) {
   const { subscriptions } = useSyncEngine();
-  const isOnline = useSelector(selectIsOnline);
   const serializedRequests = JSON.stringify(requests.filter(Boolean));
   const stableRequests = useMemo(() => JSON.parse(serializedRequests), [serializedRequests]);
 
@@ -26,23 +38,12 @@ export function useSubscription(...requests) {
     return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
   }, [subscriptions, stableRequests]);
 
-  const status = useSyncExternalStore(subscriptions.observeStatus, () => {
-    const statuses = stableRequests.map(subscriptions.getStatus);
-    return STATUS_PRIORITY.find(candidate => statuses.includes(candidate)) ?? 'ready';
-  });
-
-  if (status === 'restoring') {
-    return 'loading';
-  }
-  return status !== 'ready' && !isOnline ? 'offline' : status;
+  return useRequestStatus(stableRequests);
 }
 
 /** The status of collections that are always subscribed, such as `projects` and `tasks`. */
 export function useCoreStatus(...collections) {
   const coreRequests = useSelector(selectCoreRequests);
   // The other requests name the projects, so they are complete only once those are loaded.
-  return useSubscription(
-    coreRequests.projects,
-    ...collections.map(collection => coreRequests[collection]),
-  );
+  return useRequestStatus(['projects', ...collections].map(collection => coreRequests[collection]));
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { hasProject } from '@postreel/functions/domain/permissions';
 import { groupBy, splitIntoChunks } from '../../../utils/arrays';
 import { selectPendingProjectIds } from '../../members/selectors';
@@ -9,6 +10,18 @@ import { getRequestFilters, openQueryListener } from './openQueryListener';
 // Firestore's limit for the operand of an `in` filter.
 const MAX_PROJECTS_PER_QUERY = 30;
 
+/** Leaves out the projects that the server would deny or does not have yet. */
+const listTargets = weakMapMemoize((request, member, pendingProjectIds) => {
+  const projectIds = request.projectIds?.filter(
+    projectId => member && hasProject(member, projectId) && !pendingProjectIds.includes(projectId),
+  );
+  return (projectIds ?? [WHOLE_COLLECTION]).map(projectId => ({
+    request,
+    projectId,
+    key: getCursorKey(request, projectId),
+  }));
+});
+
 /**
  * Serves subscription requests with as few listeners as possible. A request is
  * `{ collection, mode, projectIds?, filters?, orderBy?, limit? }`; docs/architecture.md has the modes.
@@ -19,25 +32,17 @@ export function createSubscriptions(context) {
   const registrations = new Set();
   const listeners = new Set();
   const statusObservers = new Set();
+  let statusesByRequest = new WeakMap();
   let isReconcileScheduled = false;
   let isClosed = false;
 
-  /** Leaves out the projects that the server would deny or does not have yet. */
   function getTargets(request) {
-    const member = selectServerMember(store.getState());
-    const pendingProjectIds = selectPendingProjectIds(store.getState());
-    const projectIds = request.projectIds?.filter(
-      projectId =>
-        member && hasProject(member, projectId) && !pendingProjectIds.includes(projectId),
-    );
-    return (projectIds ?? [WHOLE_COLLECTION]).map(projectId => ({
-      request,
-      projectId,
-      key: getCursorKey(request, projectId),
-    }));
+    const state = store.getState();
+    return listTargets(request, selectServerMember(state), selectPendingProjectIds(state));
   }
 
   function notifyObservers() {
+    statusesByRequest = new WeakMap();
     statusObservers.forEach(notify => notify());
   }
 
@@ -105,8 +110,7 @@ export function createSubscriptions(context) {
     };
   }
 
-  /** `restoring` from storage, `loading` for the first time, `failed`, or `ready`. */
-  function getStatus(request) {
+  function computeStatus(request) {
     const targets = getTargets(request);
     const filters = getRequestFilters(
       request,
@@ -127,6 +131,14 @@ export function createSubscriptions(context) {
     return hasFailed ? 'failed' : 'loading';
   }
 
+  /** `restoring` from storage, `loading` for the first time, `failed`, or `ready`. */
+  function getStatus(request) {
+    if (!statusesByRequest.has(request)) {
+      statusesByRequest.set(request, computeStatus(request));
+    }
+    return statusesByRequest.get(request);
+  }
+
   function observeStatus(notify) {
     statusObservers.add(notify);
     return () => statusObservers.delete(notify);
@@ -136,9 +148,15 @@ export function createSubscriptions(context) {
     [...listeners].forEach(stopListener);
   }
 
+  /** Call this when the projects that the server allows have changed. */
+  function refreshTargets() {
+    scheduleReconcile();
+    notifyObservers();
+  }
+
   function retryFailedListeners() {
     [...listeners].filter(listener => listener.hasFailed).forEach(stopListener);
-    scheduleReconcile();
+    refreshTargets();
   }
 
   function close() {
@@ -152,7 +170,7 @@ export function createSubscriptions(context) {
     observeStatus,
     stopListeners,
     retryFailedListeners,
-    scheduleReconcile,
+    refreshTargets,
     close,
   };
 }
