@@ -4,6 +4,7 @@ import { readConfiguration, region, secrets } from './src/configuration.js';
 import { createFunctions } from './src/createFunctions.js';
 import { createSmtpMailer } from './src/mail/createSmtpMailer.js';
 import { createS3MediaStore } from './src/media/createS3MediaStore.js';
+import { NEWS_FEEDS } from './src/news/feeds.js';
 import { createFirestorePushGateway } from './src/push/createFirestorePushGateway.js';
 
 setGlobalOptions({ region, secrets });
@@ -13,7 +14,7 @@ const gateways = {
   mailer: {},
   mediaStore: {},
   pushGateway: createFirestorePushGateway(),
-  newsFeeds: [],
+  newsFeeds: NEWS_FEEDS,
   supportAddress: null,
 };
 

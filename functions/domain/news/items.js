@@ -9,7 +9,7 @@ export const DIGEST_ID = 'digest';
 const STALE_AFTER_MS = 25 * HOUR_MS;
 
 export function needsRefresh(digest, now) {
-  return !digest || digest.headlines.length === 0 || now - digest.refreshedAt > STALE_AFTER_MS;
+  return !digest || now - digest.refreshedAt > STALE_AFTER_MS;
 }
 
 /** The fields that a shortlist entry copies, so that it outlives the item's purge. */
@@ -27,4 +27,9 @@ export function filterNewsItems(items, { language, stage }) {
   return items.filter(
     item => (!language || item.language === language) && (!stage || item.stage === stage),
   );
+}
+
+/** True for the stages at which a film still has post work to award. */
+export function isOpportunity({ stage }) {
+  return stage !== 'release' && stage !== 'unknown';
 }

@@ -1,0 +1,15 @@
+export const MALAYALAM_NAMES = {
+  films: `Empuraan, Lucifer, Lokah, Manjummel Boys, Aavesham, Premalu, Bramayugam, Aadujeevitham, Thudarum, Kathanar, Barroz, Malaikottai Vaaliban,
+    Minnal Murali, Hridayapoorvam, Kalamkaval, Aadu 3, Vaazha, Marakkar, Ottakomban, King Of Kotha, Bheeshma Parvam, Khalifa`,
+  makers: `Jeethu Joseph, Lijo Jose, Amal Neerad, Anwar Rasheed, Aashiq Abu, Dileesh Pothan, Mahesh Narayanan, Sathyan Anthikad, Anthikad, Joshiy, Blessy,
+    Alphonse Puthren, Anjali Menon, Tharun Moorthy, Jithu Madhavan, Khalid Rahman, Rahul Sadasivan, Midhun Manuel Thomas, Jude Anthany, Vysakh,
+    Shaji Kailas, B Unnikrishnan, Lal Jose, Rosshan Andrrews, Jeo Baby, Girish AD, Vipin Das, Dominic Arun, Haneef Adeni, Martin Prakkat, Rajeev Ravi,
+    Adoor, Murali Gopy, Syam Pushkaran, Antony Perumbavoor, Aashirvad, Listin Stephen, Magic Frames, Friday Film House, Vijay Babu, Wayfarer,
+    Bhavana Studios, Weekend Blockbusters, Gokulam`,
+  stars: `Mohanlal, Lalettan, Mammootty, Mammookka, Fahadh, Tovino, Nivin, Kunchacko, Asif Ali, Suresh Gopi, Dileep, Jayasurya, Biju Menon, Basil Joseph,
+    Unni Mukundan, Sreenivasan, Soubin, Suraj Venjaramoodu, Joju George, Shane Nigam, Naslen, Antony Varghese, Sreenath Bhasi, Indrajith, Arjun Ashokan,
+    Sharaf U Dheen, Sharafudheen, Aju Varghese, Indrans, Mathew Thomas, Sunny Wayne, Roshan Mathew, Gokul Suresh, Lukman, Saiju Kurup, Manju Warrier,
+    Parvathy, Nazriya, Anaswara Rajan, Anna Ben, Nimisha Sajayan, Darshana Rajendran, Nikhila Vimal, Navya Nair, Rima Kallingal, Honey Rose, Prithviraj`,
+  associates: `Dulquer, Jayaram, Vinayakan, Shine Tom Chacko, Kalyani Priyadarshan, Aishwarya Lekshmi, Aparna Balamurali, Mamitha Baiju, Urvashi, Shobana,
+    Meera Jasmine, Mamta Mohandas, Sushin Shyam, Jakes Bejoy, Gopi Sundar, Kerala, Kochi, Thodupuzha`,
+};

@@ -1,0 +1,18 @@
+export const TELUGU_NAMES = {
+  films: `Pushpa, Baahubali, Bahubali, RRR, Salaar, Kalki 2898, Kalki 2, Devara, Game Changer, Peddi, Raja Saab, RajaSaab, Fauzi, Fauji, Vishwambhara,
+    Hari Hara Veera Mallu, Ustaad Bhagat Singh, OG, Akhanda, Guntur Kaaram, HanuMan, Jai Hanuman, Mirai, Tillu, Kannappa, Thandel, Kuberaa, Goodachari,
+    Karthikeya, Swayambhu, Ghaati, Daaku Maharaaj, Sankranthiki Vasthunam, Sye Raa, Saaho, Radhe Shyam, Sarkaru Vaari Paata, SSMB, NBK, NTR, PSPK`,
+  makers: `Rajamouli, Sukumar, Trivikram, Koratala Siva, Nag Ashwin, Puri Jagannadh, Anil Ravipudi, Boyapati, Harish Shankar, Sekhar Kammula,
+    Buchi Babu, Prasanth Varma, Hanu Raghavapudi, Gowtam Tinnanuri, Sujeeth, Maruthi, Krish Jagarlamudi, Venky Atluri, Vamshi Paidipally, Bobby Kolli,
+    Gopichand Malineni, Srikanth Odela, Vivek Athreya, Sailesh Kolanu, Chandoo Mondeti, Parasuram, Surender Reddy, Tharun Bhascker, Shiva Nirvana,
+    Venky Kudumula, Rahul Sankrityan, Gunasekhar, Vassishta, Sreenu Vaitla, Dil Raju, Allu Aravind, Naga Vamsi, Mythri, Sithara Entertainments,
+    Geetha Arts, Vyjayanthi, UV Creations, DVV, People Media Factory, Haarika, Sri Venkateswara Creations, Suresh Productions, 14 Reels, SLV Cinemas`,
+  stars: `Prabhas, Mahesh Babu, Allu Arjun, Ram Charan, Jr NTR, Tarak, Pawan Kalyan, Chiranjeevi, Chiru, Balakrishna, Balayya, Nandamuri, Nagarjuna, Akkineni,
+    Venkatesh, Daggubati, Ravi Teja, Nani, Deverakonda, Vijay Deverakonda, Vijay Devarakonda, Naga Chaitanya, Ram Pothineni, Nithiin, Nithin, Sharwanand,
+    Varun Tej, Sai Dharam Tej, Sai Durgha Tej, Vaishnav Tej, Adivi Sesh, Nikhil Siddhartha, Teja Sajja, Vishwak Sen, Siddhu Jonnalagadda,
+    Naveen Polishetty, Kiran Abbavaram, Sree Vishnu, Kalyan Ram, Gopichand, Allari Naresh, Bellamkonda, Naga Shaurya, Sudheer Babu, Sundeep Kishan,
+    Manchu, Mohan Babu, Satyadev, Priyadarshi, Suhas, Raj Tarun, Allu Sirish, Mokshagna, Brahmanandam, Anushka Shetty, Vaishnavi Chaitanya`,
+  associates: `Samantha, Sreeleela, Rashmika, Krithi Shetty, Meenakshi Chaudhary, Bhagyashri Borse, Nidhhi Agerwal, Kajal Aggarwal, Lavanya Tripathi,
+    Anasuya, Jagapathi Babu, Mahesh, Charan, Akhil, Bunny, Megastar, Thaman, Devi Sri Prasad, Keeravani, Keeravaani, Bheems, Mickey J Meyer,
+    Ram Gopal Varma, Sandeep Reddy Vanga, Annapurna Studios`,
+};
