@@ -4,6 +4,7 @@ import {
   buildReportHoursEntry,
   buildSampleReport,
   REPORT_MEMBER,
+  REPORT_NOW,
   REPORT_PROJECT,
 } from '../../../tests/support/reportBuilders.js';
 import { buildPreview } from './buildPreview.js';
@@ -83,6 +84,13 @@ describe('project status', () => {
     ];
     expect(findBlock(buildStatus({ deliveries }), 'Waiting on the client').rows).toEqual([
       ['Subtitles', '', '5 Jan 2027', { text: '6 days', tone: 'review' }],
+    ]);
+  });
+
+  test('gives no date to a delivery that was imported as sent', () => {
+    const deliveries = [buildReportDelivery({ status: 'sent', createdAt: REPORT_NOW })];
+    expect(findBlock(buildStatus({ deliveries }), 'Waiting on the client').rows).toEqual([
+      ['IMF master', '', '', { text: 'Sent', tone: 'review' }],
     ]);
   });
 

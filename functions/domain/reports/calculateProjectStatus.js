@@ -51,15 +51,20 @@ export function calculateProjectStatus(records, { request, today, getDate }) {
   const waitingDeliveries = deliveries
     .filter(({ status, recipientType }) => status === 'sent' && recipientType === 'client')
     .map(delivery => {
-      const sentDate = getDate(delivery.sentAt ?? delivery.createdAt);
-      return { ...delivery, sentDate, waitingDayCount: countDaysBetween(sentDate, today) };
+      // A delivery that was imported as sent has no `sentAt`.
+      const sentDate = delivery.sentAt && getDate(delivery.sentAt);
+      return {
+        ...delivery,
+        sentDate,
+        waitingDayCount: sentDate && countDaysBetween(sentDate, today),
+      };
     });
   return {
     project,
     progress,
     deliveries,
     remainingDayCount: countDaysBetween(today, project.deliveryDate),
-    waitingDeliveries: sortBy(waitingDeliveries, delivery => delivery.sentDate),
+    waitingDeliveries: sortBy(waitingDeliveries, delivery => delivery.sentAt ?? Infinity),
     overdueDeliveries: deliveries.filter(createOverduePredicate(today)),
     events: eventLists.flat(),
     latestEvents: sortBy(

@@ -16,6 +16,9 @@ const DELIVERY_COLUMNS = [
 ];
 
 export function formatWaitingTime(dayCount) {
+  if (dayCount === null) {
+    return 'Sent';
+  }
   return dayCount > 0 ? formatCount(dayCount, 'day') : 'Since today';
 }
 
@@ -44,9 +47,16 @@ export function formatPeriodChange(change) {
   return change === 0 ? 'No change this period' : `${formatChange(change)} ${unit} this period`;
 }
 
+function describeLongestWait([delivery]) {
+  if (!delivery) {
+    return 'Nothing to review';
+  }
+  return delivery.sentDate ? `Since ${formatDate(delivery.sentDate)}` : 'To review';
+}
+
 function buildFigures(status) {
   const { progress, waitingDeliveries, overdueDeliveries, deliveries } = status;
-  const [longestWaiting] = waitingDeliveries;
+
   const figures = [
     {
       label: 'Overall progress',
@@ -58,10 +68,8 @@ function buildFigures(status) {
     {
       label: 'Waiting on the client',
       value: String(waitingDeliveries.length),
-      caption: longestWaiting
-        ? `Since ${formatDate(longestWaiting.sentDate)}`
-        : 'Nothing to review',
-      ...(longestWaiting && { tone: 'review' }),
+      caption: describeLongestWait(waitingDeliveries),
+      ...(waitingDeliveries.length > 0 && { tone: 'review' }),
     },
     {
       label: 'Overdue',
@@ -109,7 +117,7 @@ export function buildStatusBlocks(status, { request, today }) {
       deliveries: status.waitingDeliveries,
       nodeLabels,
       getCells: ({ sentDate, waitingDayCount }) => [
-        formatDate(sentDate),
+        sentDate ? formatDate(sentDate) : '',
         { text: formatWaitingTime(waitingDayCount), tone: 'review' },
       ],
     }),
