@@ -94,6 +94,7 @@ const ACTIONS = [
     routeName: 'Project',
     params: { tab: 'Checklists' },
     needsProject: true,
+    isPermitted: canCoordinate,
   },
   {
     title: 'New message',
