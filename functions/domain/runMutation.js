@@ -2,6 +2,9 @@ import { mutations } from './mutations.js';
 import { Refusal } from './Refusal.js';
 import { parseOrRefuse } from './schemas.js';
 
+// The outcome of a mutation lists its documents, and has to fit Firestore's 1 MiB document limit.
+export const MAX_CHANGE_COUNT = 5000;
+
 export function getMutation(name) {
   if (!Object.keys(mutations).includes(name)) {
     throw new Refusal('unknown_mutation', 'Update Postreel to save this change.');
@@ -14,7 +17,12 @@ export function getMutation(name) {
  * `request` is `{ mutationId, name, payload, occurredAt, utcOffsetMinutes }`.
  * Returns `{ changes, activity }`, or throws a Refusal.
  */
-export function runMutation(request, { member, reader }) {
+export async function runMutation(request, { member, reader }) {
   const { schema, getResult } = getMutation(request.name);
-  return getResult({ ...request, payload: parseOrRefuse(schema, request.payload), member, reader });
+  const payload = parseOrRefuse(schema, request.payload);
+  const result = await getResult({ ...request, payload, member, reader });
+  if (result.changes.length > MAX_CHANGE_COUNT) {
+    throw new Refusal('limit', 'That changes too many records at once. Do it in smaller steps.');
+  }
+  return result;
 }
