@@ -1,11 +1,21 @@
 import { z } from 'zod';
-import { buildDelete, buildUpdate } from '../changes.js';
+import { buildUpdate } from '../changes.js';
 import { loadManagedProject } from '../projects/access.js';
 import { createNotFoundRefusal, Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
+import { buildDeliveryDeletes } from './buildDeliveryDeletes.js';
 import { describeDeliveryFields, formatDeliveryCount } from './describeDelivery.js';
-import { deliveryFieldsSchema, MAX_BULK_COUNT, transitionSchema } from './schemas.js';
-import { buildRejectionNotifications, getTransitionFields } from './transitions.js';
+import {
+  deliveryFieldsSchema,
+  MAX_BULK_COUNT,
+  transitionSchema,
+  versionSchema,
+} from './schemas.js';
+import {
+  assertSameVersion,
+  buildRejectionNotifications,
+  getTransitionFields,
+} from './transitions.js';
 
 const selectionSchema = z.strictObject({
   projectId: idSchema,
@@ -51,16 +61,18 @@ export const setDeliveriesStatus = {
       transition => !transition.qcNotes?.length,
       'Add QC notes to each delivery by itself',
     ),
+    versionsById: z.record(idSchema, versionSchema).optional(),
   }),
   describe: payload => describeSelection(payload, payload.transition),
   async getResult(context) {
-    const { transition } = context.payload;
+    const { transition, versionsById = {} } = context.payload;
     const { status } = transition;
     const { project, deliveries: selection } = await loadSelection(context);
     const deliveries = selection.filter(delivery => delivery.status !== status);
     if (deliveries.length === 0) {
       throw new Refusal('invalid_transition', `These deliveries are already ${status}.`);
     }
+    deliveries.forEach(delivery => assertSameVersion(delivery, versionsById[delivery.id]));
     const updates = deliveries.map(delivery =>
       buildUpdate('deliveries', delivery, getTransitionFields(context, delivery, transition)),
     );
@@ -100,7 +112,7 @@ export const deleteDeliveries = {
   async getResult(context) {
     const { deliveries } = await loadSelection(context);
     return {
-      changes: deliveries.map(delivery => buildDelete('deliveries', delivery)),
+      changes: await buildDeliveryDeletes(context.reader, deliveries),
       activity: buildSelectionActivity(deliveries, 'deleted'),
     };
   },

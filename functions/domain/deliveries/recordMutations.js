@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { buildCreate, buildDelete, buildUpdate } from '../changes.js';
+import { buildCreate, buildUpdate } from '../changes.js';
 import { assertTeamMember, loadManagedProject, loadNode } from '../projects/access.js';
 import { buildDelivery } from './buildDelivery.js';
+import { buildDeliveryDeletes } from './buildDeliveryDeletes.js';
 import { buildDeliveryActivity, describeDeliveryFields } from './describeDelivery.js';
 import { loadManagedDelivery } from './loadDelivery.js';
 import { deliveryFieldsSchema, deliveryKeyShape } from './schemas.js';
@@ -58,7 +59,7 @@ export const deleteDelivery = {
   async getResult(context) {
     const { delivery } = await loadManagedDelivery(context);
     return {
-      changes: [buildDelete('deliveries', delivery)],
+      changes: await buildDeliveryDeletes(context.reader, [delivery]),
       activity: buildDeliveryActivity(delivery, `deleted the delivery ${delivery.title}`),
     };
   },

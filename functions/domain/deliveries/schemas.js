@@ -20,6 +20,9 @@ const LINK_PATTERN = /^https?:\/\/[^\s/?#]+\S*$/i;
 
 export const deliveryKeyShape = { projectId: idSchema, deliveryId: idSchema };
 
+/** The version that the user saw when they changed a delivery's status. */
+export const versionSchema = z.int().min(1);
+
 export const deliveryFieldsSchema = z.strictObject({
   nodeId: idSchema,
   title: createTextSchema(120, 'Enter a title'),

@@ -8,12 +8,15 @@ import {
   getVersionedTitle,
 } from './describeDelivery.js';
 import { loadDelivery, loadManagedDelivery } from './loadDelivery.js';
-import { deliveryKeyShape, rejectionSchema, transitionSchema } from './schemas.js';
+import { deliveryKeyShape, rejectionSchema, transitionSchema, versionSchema } from './schemas.js';
 import {
+  assertSameVersion,
   buildRejectionNotifications,
   canSetDeliveryStatus,
   getTransitionFields,
 } from './transitions.js';
+
+const versionedKeyShape = { ...deliveryKeyShape, version: versionSchema.optional() };
 
 function getTransitionSummary(delivery, status) {
   return status === 'pending'
@@ -22,13 +25,13 @@ function getTransitionSummary(delivery, status) {
 }
 
 export const setDeliveryStatus = {
-  schema: z.strictObject({ ...deliveryKeyShape, transition: transitionSchema }),
+  schema: z.strictObject({ ...versionedKeyShape, transition: transitionSchema }),
   describe: ({ transition }) => ({
     title: 'Delivery status',
     fields: describeDeliveryFields(transition),
   }),
   async getResult(context) {
-    const { transition } = context.payload;
+    const { transition, version } = context.payload;
     const { status } = transition;
     const project = await loadActiveProject(context);
     const delivery = await loadDelivery(context);
@@ -37,6 +40,7 @@ export const setDeliveryStatus = {
         'Only a coordinator can do this. An assignee can mark their delivery as sent.',
       );
     }
+    assertSameVersion(delivery, version);
     const fields = getTransitionFields(context, delivery, transition);
     const notifications =
       status === 'rejected' ? await buildRejectionNotifications(context, project, [delivery]) : [];
@@ -51,11 +55,12 @@ export const setDeliveryStatus = {
 };
 
 export const updateRejection = {
-  schema: rejectionSchema.extend(deliveryKeyShape),
+  schema: rejectionSchema.extend(versionedKeyShape),
   describe: payload => ({ title: 'Edited rejection', fields: describeDeliveryFields(payload) }),
   async getResult(context) {
-    const { reason, qcNotes } = context.payload;
+    const { reason, qcNotes, version } = context.payload;
     const { delivery } = await loadManagedDelivery(context);
+    assertSameVersion(delivery, version);
     if (delivery.status !== 'rejected') {
       throw new Refusal('invalid_transition', `${delivery.title} is no longer rejected.`);
     }

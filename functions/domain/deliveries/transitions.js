@@ -10,8 +10,8 @@ const PREVIOUS_STATUSES = {
   pending: 'rejected',
 };
 
-// 30 rejections with the longest QC notes stay under Firestore's 1 MiB document limit.
-const MAX_HISTORY_LENGTH = 90;
+// 20 rejections with the longest QC notes stay under Firestore's 1 MiB document limit.
+const MAX_HISTORY_LENGTH = 60;
 
 export function canTransition(delivery, status) {
   return PREVIOUS_STATUSES[status] === delivery.status;
@@ -19,6 +19,16 @@ export function canTransition(delivery, status) {
 
 export function canSetDeliveryStatus(member, delivery, status) {
   return canCoordinate(member) || (status === 'sent' && delivery.assigneeUid === member.uid);
+}
+
+/** An edit that was queued offline must not apply to a later version than `seenVersion`. */
+export function assertSameVersion(delivery, seenVersion = delivery.version) {
+  if (seenVersion !== delivery.version) {
+    throw new Refusal(
+      'stale_version',
+      `This was for v${seenVersion}, and ${delivery.title} is now at v${delivery.version}.`,
+    );
+  }
 }
 
 function assertTransition(delivery, status) {
