@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { buildUpdate } from '../changes.js';
 import { getDateAt } from '../dates.js';
 import { formatDate } from '../format.js';
-import { loadMember } from '../projects/access.js';
+import { loadActiveMember } from '../members/loadMember.js';
+import { formatMemberReference } from '../members/references.js';
 import { Refusal } from '../Refusal.js';
 import { dateSchema, idSchema } from '../schemas.js';
 import { buildAssetActivity, loadDataAsset } from './access.js';
@@ -16,17 +17,6 @@ function assertNotPastDate(dueBackDate, { occurredAt, utcOffsetMinutes }) {
   if (dueBackDate < getDateAt(occurredAt, utcOffsetMinutes)) {
     throw new Refusal('invalid', 'Choose today or a later day', { field: 'dueBackDate' });
   }
-}
-
-async function loadHolderName(reader, { holderUid, vendorName }) {
-  if (!holderUid) {
-    return vendorName;
-  }
-  const holder = await loadMember(reader, holderUid);
-  if (holder.status !== 'active') {
-    throw new Refusal('invalid', 'Choose someone who is in the studio', { field: 'holderUid' });
-  }
-  return holder.displayName;
 }
 
 /** `payload.custodyId` keeps a change that was queued offline from ending a later check-out. */
@@ -61,7 +51,11 @@ export const checkOutDataAsset = {
     const { holderType, ...fields } = payload.fields;
     assertNotPastDate(fields.dueBackDate, context);
     const custody = { id: payload.custodyId, ...NO_HOLDER, ...fields, checkedOutAt: occurredAt };
-    const holderName = await loadHolderName(reader, custody);
+    const { holderUid, vendorName } = custody;
+    if (holderUid) {
+      await loadActiveMember(reader, holderUid, 'holderUid');
+    }
+    const holderName = holderUid ? formatMemberReference(holderUid) : vendorName;
     const custodyHistory = appendCustodyEvent(context, asset, { ...custody, type: 'checked_out' });
     return {
       changes: [buildUpdate('dataAssets', asset, { custody, custodyHistory })],

@@ -1,15 +1,6 @@
 import { buildUpdate } from '../changes.js';
 import { hasProject, isAdmin } from '../permissions.js';
-import { loadMember } from '../projects/access.js';
-import { createNotFoundRefusal, Refusal } from '../Refusal.js';
-
-export async function loadActiveMember(reader, uid) {
-  const member = await loadMember(reader, uid);
-  if (member.status !== 'active') {
-    throw createNotFoundRefusal();
-  }
-  return member;
-}
+import { Refusal } from '../Refusal.js';
 
 export function assertAnotherAdmin(activeMembers, uid) {
   if (!activeMembers.some(member => member.uid !== uid && isAdmin(member))) {

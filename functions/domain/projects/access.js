@@ -1,5 +1,6 @@
 import { buildUpdate } from '../changes.js';
-import { assertCoordinator, assertProject, hasProject, NO_PROJECT } from '../permissions.js';
+import { loadActiveMember } from '../members/loadMember.js';
+import { assertCoordinator, assertProject, hasProject } from '../permissions.js';
 import { Refusal } from '../Refusal.js';
 
 /** Loads the project that `payload.projectId` names, after checking the member's access. */
@@ -28,14 +29,16 @@ export async function loadNode(reader, project, nodeId) {
   return nodeId === project.id ? null : reader.getDocument('nodes', nodeId, project.id);
 }
 
-export function loadMember(reader, uid) {
-  return reader.getDocument('members', uid, NO_PROJECT);
-}
-
 export function assertTeamMember(project, uid, field) {
   if (!project.memberIds.includes(uid)) {
     throw new Refusal('not_on_team', 'Choose someone on this project’s team', { field });
   }
+}
+
+/** Refuses a `uid` who is not on the team of `project`, or has left the studio. */
+export async function assertAssignable(reader, project, uid, field) {
+  assertTeamMember(project, uid, field);
+  await loadActiveMember(reader, uid, field);
 }
 
 /** The changes, none or one, that give `member` access to `projectId`. */

@@ -24,11 +24,11 @@ function applyNameChanges(names, { addedNames, removedNames }) {
   return { keptNames, newNames };
 }
 
-function buildTargetChanges({ owner, records }, payload, leadRecords) {
+function buildTargetChanges({ owner, records }, payload, { leadRecords, teamUids }) {
   const names = records.map(record => record.department);
   const { keptNames, newNames } = applyNameChanges(names, payload);
   const isKept = record => keptNames.includes(record.department);
-  const departments = buildInitialProgress(newNames, leadRecords);
+  const departments = buildInitialProgress(newNames, leadRecords, teamUids);
   return [
     ...records
       .filter(record => !isKept(record))
@@ -72,7 +72,9 @@ export const changeDepartments = {
     const { projectId, nodeId } = payload;
     const { project, node, targets, scopeName } = await loadDepartmentScope(context);
     const leadRecords = await listProgress(reader, projectId, projectId);
-    const changes = targets.flatMap(target => buildTargetChanges(target, payload, leadRecords));
+    const changes = targets.flatMap(target =>
+      buildTargetChanges(target, payload, { leadRecords, teamUids: project.memberIds }),
+    );
     if (!node) {
       const { keptNames, newNames } = applyNameChanges(project.departments, payload);
       changes.push(buildUpdate('projects', project, { departments: [...keptNames, ...newNames] }));

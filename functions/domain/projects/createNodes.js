@@ -117,7 +117,7 @@ export const createNodes = {
     const ownerProgress = parent ? await listProgress(reader, projectId, ownerId) : projectProgress;
     const isFirst = getDescendants(nodes, ownerId).length === 0;
     const destination = getDestination(payload, isFirst ? ownerProgress : []);
-    const leadRecords = [...ownerProgress.filter(record => record.leadUid), ...projectProgress];
+    const leadRecords = [...ownerProgress, ...projectProgress];
 
     const nodeCreates = payload.nodes.flatMap((newNode, index) => {
       const { nodeId: id, title, number, dueDate, departments = project.departments } = newNode;
@@ -125,7 +125,10 @@ export const createNodes = {
       return [
         ...buildNodeCreates(
           { id, projectId, parentId, type, title, number, dueDate },
-          mergeProgress(buildInitialProgress(departments, leadRecords), movedRecords),
+          mergeProgress(
+            buildInitialProgress(departments, leadRecords, project.memberIds),
+            movedRecords,
+          ),
         ),
         ...buildContentCreates(context, id, newNode),
       ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { buildDelete, buildUpdate } from '../changes.js';
+import { buildDeliveryDeletes } from '../deliveries/buildDeliveryDeletes.js';
 import { idSchema } from '../schemas.js';
 import { loadManagedProject } from './access.js';
 import { getDescendants, lockNodes } from './nodes.js';
@@ -10,41 +11,22 @@ import {
   listProgress,
 } from './progressRecords.js';
 
-const NODE_COLLECTIONS = ['departmentProgress', 'deliveries', 'notes', 'checklistItems'];
+const NODE_COLLECTIONS = ['departmentProgress', 'notes', 'checklistItems'];
 
-async function buildRecordDeletes(reader, projectId, nodeIds) {
-  const changes = [];
-  for (const collection of NODE_COLLECTIONS) {
+/** Deletes the records of the nodes `nodeIds`. Their tasks stay, and move to the project. */
+async function buildRecordChanges(reader, projectId, nodeIds) {
+  async function listRecords(collection) {
     const records = await reader.listDocuments(collection, [['projectId', '==', projectId]]);
-    changes.push(
-      ...records
-        .filter(record => nodeIds.has(record.nodeId))
-        .map(record => buildDelete(collection, record)),
-    );
+    return records.filter(record => nodeIds.has(record.nodeId));
   }
-  return changes;
-}
 
-/** Tasks outlive their episode and the delivery that they came from. */
-async function buildTaskUpdates(reader, projectId, deletedIds) {
-  const tasks = await reader.listDocuments('tasks', [['projectId', '==', projectId]]);
-  return tasks.flatMap(task => {
-    const fields = {
-      ...(deletedIds.has(task.nodeId) && { nodeId: projectId }),
-      ...(deletedIds.has(task.source?.deliveryId) && { source: null }),
-    };
-    return Object.keys(fields).length > 0 ? [buildUpdate('tasks', task, fields)] : [];
-  });
-}
-
-async function buildNotificationDeletes(reader, projectId, deletedIds) {
-  const notifications = await reader.listDocuments('notifications', [
-    ['projectId', '==', projectId],
-    ['type', '==', 'delivery_rejected'],
-  ]);
-  return notifications
-    .filter(notification => deletedIds.has(notification.targetId))
-    .map(notification => buildDelete('notifications', notification));
+  const changes = await buildDeliveryDeletes(reader, await listRecords('deliveries'));
+  for (const collection of NODE_COLLECTIONS) {
+    const records = await listRecords(collection);
+    changes.push(...records.map(record => buildDelete(collection, record)));
+  }
+  const tasks = await listRecords('tasks');
+  return [...changes, ...tasks.map(task => buildUpdate('tasks', task, { nodeId: projectId }))];
 }
 
 /** A branch that loses its last episode has departments of its own again. */
@@ -54,7 +36,7 @@ async function buildEmptiedBranchChanges(reader, project, node, nodes) {
     return [];
   }
   const leadRecords = await listProgress(reader, project.id, project.id);
-  const departments = buildInitialProgress(project.departments, leadRecords);
+  const departments = buildInitialProgress(project.departments, leadRecords, project.memberIds);
   return [
     ...buildProgressCreates({
       projectId: project.id,
@@ -76,16 +58,11 @@ export const deleteNode = {
     const nodes = await lockNodes(reader, projectId);
     const node = await reader.getDocument('nodes', nodeId, projectId);
     const deletedNodes = [node, ...getDescendants(nodes, nodeId)];
-    const deletes = [
-      ...deletedNodes.map(deletedNode => buildDelete('nodes', deletedNode)),
-      ...(await buildRecordDeletes(reader, projectId, new Set(deletedNodes.map(({ id }) => id)))),
-    ];
-    const deletedIds = new Set(deletes.map(change => change.id));
+    const deletedIds = new Set(deletedNodes.map(({ id }) => id));
     return {
       changes: [
-        ...deletes,
-        ...(await buildTaskUpdates(reader, projectId, deletedIds)),
-        ...(await buildNotificationDeletes(reader, projectId, deletedIds)),
+        ...deletedNodes.map(deletedNode => buildDelete('nodes', deletedNode)),
+        ...(await buildRecordChanges(reader, projectId, deletedIds)),
         ...(await buildEmptiedBranchChanges(reader, project, node, nodes)),
       ],
       activity: { projectId, summary: `deleted ${node.title}` },

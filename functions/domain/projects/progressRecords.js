@@ -14,12 +14,16 @@ export function findDepartment(progressRecords, department) {
   return progressRecords.find(record => normalizeName(record.department) === name);
 }
 
-/** Progress values at 0% for the `departments` names, with the leads found in `leadRecords`. */
-export function buildInitialProgress(departments, leadRecords = []) {
+/**
+ * Progress values at 0% for the `departments` names, with the leads found in `leadRecords`. A lead
+ * who is not in `teamUids` has left, and is not passed on.
+ */
+export function buildInitialProgress(departments, leadRecords = [], teamUids = []) {
+  const teamRecords = leadRecords.filter(record => teamUids.includes(record.leadUid));
   return departments.map(department => ({
     department,
     percent: 0,
-    leadUid: findDepartment(leadRecords, department)?.leadUid ?? null,
+    leadUid: findDepartment(teamRecords, department)?.leadUid ?? null,
   }));
 }
 

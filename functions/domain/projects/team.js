@@ -1,22 +1,16 @@
 import { z } from 'zod';
 import { buildUpdate } from '../changes.js';
 import { formatCount } from '../format.js';
+import { loadActiveMember } from '../members/loadMember.js';
+import { formatMemberReference } from '../members/references.js';
 import { createNotFoundRefusal, Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
-import { buildAccessGrant, loadManagedProject, loadMember } from './access.js';
+import { buildAccessGrant, loadManagedProject } from './access.js';
 import { buildProgressUpdates, loadOwnerProgress } from './departmentScope.js';
 import { lockNodes } from './nodes.js';
 import { MAX_TEAM_SIZE } from './schemas.js';
 
 const TEAM_SIZE_MESSAGE = `A team holds at most ${MAX_TEAM_SIZE} people.`;
-
-async function loadActiveMember(reader, uid) {
-  const member = await loadMember(reader, uid);
-  if (member.status !== 'active') {
-    throw new Refusal('not_active', 'One of these people is no longer in the studio.');
-  }
-  return member;
-}
 
 export const addTeamMembers = {
   schema: z.strictObject({
@@ -40,7 +34,7 @@ export const addTeamMembers = {
     const names =
       members.length > 3
         ? `${members.length} people`
-        : members.map(member => member.displayName).join(', ');
+        : members.map(({ uid }) => formatMemberReference(uid)).join(', ');
     return {
       changes: [
         buildUpdate('projects', project, { memberIds }),
@@ -62,7 +56,7 @@ export const removeTeamMember = {
     if (!project.memberIds.includes(uid)) {
       throw createNotFoundRefusal();
     }
-    const { displayName } = await loadMember(reader, uid);
+
     const owners = [project, ...(await lockNodes(reader, projectId))];
     const leadUpdates = (await loadOwnerProgress(reader, projectId, owners)).flatMap(target =>
       buildProgressUpdates(target, record => record.leadUid === uid, { leadUid: null }),
@@ -70,7 +64,11 @@ export const removeTeamMember = {
     const memberIds = project.memberIds.filter(memberId => memberId !== uid);
     return {
       changes: [buildUpdate('projects', project, { memberIds }), ...leadUpdates],
-      activity: { projectId, summary: `removed ${displayName} from the team`, details: { uid } },
+      activity: {
+        projectId,
+        summary: `removed ${formatMemberReference(uid)} from the team`,
+        details: { uid },
+      },
     };
   },
 };

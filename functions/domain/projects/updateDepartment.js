@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { buildUpdate } from '../changes.js';
+import { formatMemberReference } from '../members/references.js';
 import { createNotFoundRefusal, Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
-import { assertTeamMember, loadMember } from './access.js';
+import { assertTeamMember } from './access.js';
 import { isSameName } from './departments.js';
 import { buildProgressUpdates, loadDepartmentScope } from './departmentScope.js';
 import { findDepartment } from './progressRecords.js';
@@ -30,12 +31,12 @@ export const setDepartmentLead = {
     if (leadUid) {
       assertTeamMember(project, leadUid, 'leadUid');
     }
-    const lead = leadUid && (await loadMember(context.reader, leadUid));
+
     const changes = buildDepartmentUpdates(targets, department, { leadUid });
     if (changes.length === 0) {
       throw createNotFoundRefusal();
     }
-    const action = lead ? `made ${lead.displayName} the lead` : 'cleared the lead';
+    const action = leadUid ? `made ${formatMemberReference(leadUid)} the lead` : 'cleared the lead';
     return {
       changes,
       activity: {

@@ -1,6 +1,7 @@
+import { loadActiveMember } from '../members/loadMember.js';
+import { formatMemberReference } from '../members/references.js';
 import { assertCoordinator, assertSection, NO_PROJECT } from '../permissions.js';
-import { assertTeamMember, loadActiveProject, loadMember } from '../projects/access.js';
-import { Refusal } from '../Refusal.js';
+import { assertTeamMember, loadActiveProject } from '../projects/access.js';
 
 export function assertScheduler(member) {
   assertSection(member, 'schedules');
@@ -21,15 +22,13 @@ export async function assertBookablePerson(reader, project, uid) {
   if (project) {
     assertTeamMember(project, uid, 'uid');
   }
-  if ((await loadMember(reader, uid)).status !== 'active') {
-    throw new Refusal('not_on_team', 'This person has left the studio', { field: 'uid' });
-  }
+  await loadActiveMember(reader, uid, 'uid');
 }
 
-/** The name of the booking's room, or of its person if it has no room. */
+/** The name of the booking's room, or a reference to its person if it has no room. */
 export async function loadSubjectName(reader, { resourceId, uid }) {
   if (resourceId) {
     return (await reader.findDocument('resources', resourceId, NO_PROJECT))?.name ?? 'a room';
   }
-  return (await loadMember(reader, uid)).displayName;
+  return formatMemberReference(uid);
 }

@@ -1,6 +1,6 @@
 import { buildCreate } from '../changes.js';
-import { loadNode } from '../projects/access.js';
-import { buildAssignmentNotifications, loadAssignee } from './assignment.js';
+import { assertAssignable, loadNode } from '../projects/access.js';
+import { buildAssignmentNotifications } from './buildAssignmentNotifications.js';
 
 /**
  * Checks the node and the assignee, and resolves with the changes that create the task and notify
@@ -9,7 +9,7 @@ import { buildAssignmentNotifications, loadAssignee } from './assignment.js';
 export async function buildTaskCreation(context, project, fields, index = 0) {
   const { taskId, nodeId, title, assigneeUid, dueDate, priority, source } = fields;
   await loadNode(context.reader, project, nodeId);
-  await loadAssignee(context.reader, project, assigneeUid);
+  await assertAssignable(context.reader, project, assigneeUid, 'assigneeUid');
   const task = {
     id: taskId,
     projectId: project.id,

@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { buildDelete, buildUpdate } from '../changes.js';
 import { TASK_STATUS_LABELS } from '../labels.js';
-import { loadActiveProject, loadManagedProject, loadNode } from '../projects/access.js';
+import { formatMemberReference } from '../members/references.js';
+import { buildNotificationDeletes } from '../notifications/buildNotificationDeletes.js';
+import {
+  assertAssignable,
+  loadActiveProject,
+  loadManagedProject,
+  loadNode,
+} from '../projects/access.js';
 import { createForbiddenRefusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
-import { buildAssignmentNotifications, loadAssignee } from './assignment.js';
+import { buildAssignmentNotifications } from './buildAssignmentNotifications.js';
 import { buildTaskCreation } from './buildTaskCreation.js';
 import { canSetTaskStatus } from './rules.js';
 import {
@@ -18,6 +25,10 @@ const taskKeyShape = { projectId: idSchema, taskId: idSchema };
 
 function loadTask({ payload, reader }) {
   return reader.getDocument('tasks', payload.taskId, payload.projectId);
+}
+
+function buildAssignmentDeletes(reader, { id, projectId }) {
+  return buildNotificationDeletes(reader, { projectId, type: 'task_assigned', targetIds: [id] });
 }
 
 function describeFields({ title, dueDate, priority }) {
@@ -66,10 +77,15 @@ export const updateTask = {
         activity: buildActivity(updatedTask, `edited the task “${updatedTask.title}”`),
       };
     }
-    const { displayName } = await loadAssignee(reader, project, updatedTask.assigneeUid);
+    await assertAssignable(reader, project, updatedTask.assigneeUid, 'assigneeUid');
+    const assignee = formatMemberReference(updatedTask.assigneeUid);
     return {
-      changes: [update, ...buildAssignmentNotifications(context, updatedTask)],
-      activity: buildActivity(updatedTask, `reassigned “${updatedTask.title}” to ${displayName}`),
+      changes: [
+        update,
+        ...(await buildAssignmentDeletes(reader, task)),
+        ...buildAssignmentNotifications(context, updatedTask),
+      ],
+      activity: buildActivity(updatedTask, `reassigned “${updatedTask.title}” to ${assignee}`),
     };
   },
 };
@@ -104,7 +120,10 @@ export const deleteTask = {
     await loadManagedProject(context);
     const task = await loadTask(context);
     return {
-      changes: [buildDelete('tasks', task)],
+      changes: [
+        buildDelete('tasks', task),
+        ...(await buildAssignmentDeletes(context.reader, task)),
+      ],
       activity: buildActivity(task, `deleted the task “${task.title}”`),
     };
   },

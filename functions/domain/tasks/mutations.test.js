@@ -49,7 +49,7 @@ describe('createTask', () => {
 
   test('refuses a removed assignee', async () => {
     await server.writeDocument('members', { id: arun.uid, status: 'removed' });
-    await expect(createTask()).rejects.toMatchObject({ code: 'not_on_team' });
+    await expect(createTask()).rejects.toMatchObject({ code: 'not_active' });
   });
 
   test('refuses a node of another project', async () => {

@@ -1,19 +1,13 @@
 import { z } from 'zod';
+import { assertNotFutureDate } from '../assertNotFutureDate.js';
 import { buildCreate, buildDelete, buildUpdate } from '../changes.js';
-import { getDateAt } from '../dates.js';
 import { assertProject, assertSection, NO_PROJECT } from '../permissions.js';
 import { loadActiveProject } from '../projects/access.js';
-import { createForbiddenRefusal, Refusal } from '../Refusal.js';
+import { createForbiddenRefusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import { logEntryFieldsSchema } from './schemas.js';
 
 const entryKeyShape = { projectId: idSchema, entryId: idSchema };
-
-function assertNotInFuture({ occurredAt, utcOffsetMinutes }, date) {
-  if (date > getDateAt(occurredAt, utcOffsetMinutes)) {
-    throw new Refusal('invalid', 'Choose today or an earlier date', { field: 'date' });
-  }
-}
 
 async function loadOwnEntry({ payload, member, reader }) {
   assertSection(member, 'team_log');
@@ -31,7 +25,7 @@ export const createLogEntry = {
   async getResult(context) {
     const { entryId, projectId, text, date } = context.payload;
     assertSection(context.member, 'team_log');
-    assertNotInFuture(context, date);
+    assertNotFutureDate(date, context);
     if (projectId !== NO_PROJECT) {
       await loadActiveProject(context);
     }
@@ -50,7 +44,7 @@ export const updateLogEntry = {
     const { fields } = context.payload;
     const entry = await loadOwnEntry(context);
     if (fields.date) {
-      assertNotInFuture(context, fields.date);
+      assertNotFutureDate(fields.date, context);
     }
     return { changes: [buildUpdate('logEntries', entry, fields)] };
   },

@@ -1,7 +1,6 @@
-import { getDateAt } from '../dates.js';
 import { formatDate, formatMinutes } from '../format.js';
+import { formatMemberReference } from '../members/references.js';
 import { assertCoordinator, assertProject, assertSection } from '../permissions.js';
-import { loadMember } from '../projects/access.js';
 import { Refusal } from '../Refusal.js';
 import { MAX_DAY_MINUTES } from './schemas.js';
 import { sumMinutes } from './totals.js';
@@ -20,7 +19,7 @@ export function buildHoursEntry(fields) {
 }
 
 /** Serializes the changes to one member's hours, which guards the single timer and the day's cap. */
-export function lockMemberHours(reader, uid) {
+function lockMemberHours(reader, uid) {
   return reader.acquireLock(`hours-${uid}`);
 }
 
@@ -58,12 +57,6 @@ export async function assertWithinDayCap(reader, entry) {
   }
 }
 
-export function assertNotFutureDate(date, { occurredAt, utcOffsetMinutes }) {
-  if (date > getDateAt(occurredAt, utcOffsetMinutes)) {
-    throw new Refusal('invalid', 'Choose today or an earlier day', { field: 'date' });
-  }
-}
-
 /** Refuses a change to the hours of `uid` in the payload's project, unless they are the member's own. */
 export function assertOwnerOrCoordinator({ member, payload }, uid) {
   if (uid !== member.uid) {
@@ -79,12 +72,12 @@ export function getCorrectorUid(member, uid) {
 }
 
 /** The summary names the entry's owner if someone else acted: "logged 2 h for Arun Rao". */
-export async function buildHoursActivity({ member, reader }, entry, summary, details) {
-  const owner = entry.uid === member.uid ? null : await loadMember(reader, entry.uid);
+export function buildHoursActivity({ member }, entry, summary, details) {
   return {
     projectId: entry.projectId,
     section: 'work_hours',
-    summary: owner ? `${summary} for ${owner.displayName}` : summary,
+    summary:
+      entry.uid === member.uid ? summary : `${summary} for ${formatMemberReference(entry.uid)}`,
     details: { entryId: entry.id, uid: entry.uid, date: entry.date, ...details },
   };
 }

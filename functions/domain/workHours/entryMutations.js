@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { assertNotFutureDate } from '../assertNotFutureDate.js';
 import { buildCreate, buildDelete, buildUpdate } from '../changes.js';
 import { formatDate, formatMinutes } from '../format.js';
+import { loadMember } from '../members/loadMember.js';
 import { assertSection } from '../permissions.js';
 import { loadActiveProject } from '../projects/access.js';
 import { Refusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import {
-  assertNotFutureDate,
   assertOwnerOrCoordinator,
   assertWithinDayCap,
   buildHoursActivity,
@@ -64,6 +65,7 @@ export const createHours = {
     assertSection(member, 'work_hours');
     assertOwnerOrCoordinator(context, fields.uid);
     await loadActiveProject(context);
+    await loadMember(reader, fields.uid);
     assertNotFutureDate(fields.date, context);
     const correctedBy = getCorrectorUid(member, fields.uid);
     const entry = buildHoursEntry({ id: entryId, ...fields, correctedBy });
@@ -71,7 +73,7 @@ export const createHours = {
     const details = { newMinutes: entry.minutes };
     return {
       changes: [buildCreate('workHours', entry)],
-      activity: await buildHoursActivity(context, entry, `logged ${formatEntry(entry)}`, details),
+      activity: buildHoursActivity(context, entry, `logged ${formatEntry(entry)}`, details),
     };
   },
 };
@@ -88,7 +90,7 @@ export const updateHours = {
     const details = { oldMinutes: entry.minutes, newMinutes: updatedEntry.minutes };
     return {
       changes: [buildUpdate('workHours', entry, fields)],
-      activity: await buildHoursActivity(context, entry, summary, details),
+      activity: buildHoursActivity(context, entry, summary, details),
     };
   },
 };
@@ -120,7 +122,7 @@ export const moveHours = {
     const details = { oldMinutes: minutes, newMinutes: movedEntry.minutes };
     return {
       changes: [buildDelete('workHours', entry), buildCreate('workHours', movedEntry)],
-      activity: await buildHoursActivity(context, entry, summary, details),
+      activity: buildHoursActivity(context, entry, summary, details),
     };
   },
 };
@@ -133,7 +135,7 @@ export const deleteHours = {
     const summary = entry.running ? 'discarded a timer' : `deleted ${formatEntry(entry)}`;
     return {
       changes: [buildDelete('workHours', entry)],
-      activity: await buildHoursActivity(context, entry, summary, { oldMinutes: entry.minutes }),
+      activity: buildHoursActivity(context, entry, summary, { oldMinutes: entry.minutes }),
     };
   },
 };

@@ -88,7 +88,7 @@ test('logs a coordinator’s correction with the old and new minutes', async () 
   expect(team.server.queryDocuments('activity').at(-1)).toMatchObject({
     section: 'work_hours',
     actorUid: team.coordinator.uid,
-    summary: 'changed 23 h 20 min on 12 Jan 2026 to 8 h on 12 Jan 2026 for Arun Rao',
+    summary: `changed 23 h 20 min on 12 Jan 2026 to 8 h on 12 Jan 2026 for <@${team.member.uid}>`,
     details: { uid: team.member.uid, oldMinutes: 1400, newMinutes: 480 },
   });
 });

@@ -36,7 +36,7 @@ export const startTimer = {
     });
     return {
       changes: [buildCreate('workHours', timer)],
-      activity: await buildHoursActivity(context, timer, 'started a timer'),
+      activity: buildHoursActivity(context, timer, 'started a timer'),
     };
   },
 };
@@ -57,7 +57,7 @@ export const stopTimer = {
     const summary = `stopped a timer at ${formatMinutes(elapsedMinutes)}`;
     return {
       changes: await buildTimerStop(context, timer),
-      activity: await buildHoursActivity(context, timer, summary, { elapsedMinutes }),
+      activity: buildHoursActivity(context, timer, summary, { elapsedMinutes }),
     };
   },
 };

@@ -1,11 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { buildUpdate } from '../../domain/changes.js';
 import { createReader } from '../../domain/createReader.js';
-import {
-  assertAnotherAdmin,
-  buildTeamRemovals,
-  loadActiveMember,
-} from '../../domain/members/membership.js';
+import { loadActiveMember } from '../../domain/members/loadMember.js';
+import { assertAnotherAdmin, buildTeamRemovals } from '../../domain/members/membership.js';
 import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
 import { writeChanges } from '../mutations/writeChanges.js';
 import { updateAccount } from '../signIn/sessions.js';

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { buildUpdate } from '../../domain/changes.js';
 import { createReader } from '../../domain/createReader.js';
-import {
-  assertAnotherAdmin,
-  buildTeamRemovals,
-  loadActiveMember,
-} from '../../domain/members/membership.js';
+import { loadActiveMember } from '../../domain/members/loadMember.js';
+import { assertAnotherAdmin, buildTeamRemovals } from '../../domain/members/membership.js';
 import { accessSchema, organizationNameSchema } from '../../domain/members/schemas.js';
 import { hasSection, isAdmin } from '../../domain/permissions.js';
 import { idSchema } from '../../domain/schemas.js';

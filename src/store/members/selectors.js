@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { FORMER_MEMBER_NAME } from '@postreel/functions/domain/labels';
+import { resolveMemberReferences } from '@postreel/functions/domain/members/references';
 import { canCoordinate, hasSection, isAdmin } from '@postreel/functions/domain/permissions';
 import { sortBy } from '../../utils/arrays';
 import { selectOrgId, selectServerMember } from '../session/sessionSlice';
@@ -66,7 +67,15 @@ export function selectActiveMember(state, uid) {
 }
 
 /** Empty until the member's record is loaded. */
-export function selectMemberName(state, uid) {
-  const member = selectDocument(state, 'members', uid);
+export function getMemberName(member) {
   return member?.status === 'removed' ? FORMER_MEMBER_NAME : (member?.displayName ?? '');
+}
+
+export function selectMemberName(state, uid) {
+  return getMemberName(selectDocument(state, 'members', uid));
+}
+
+/** The `summary` of an outbox entry, with the current names of its members. */
+export function selectSummaryText(state, summary) {
+  return summary && resolveMemberReferences(summary, uid => selectMemberName(state, uid));
 }
