@@ -1,7 +1,7 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createMediaStore } from '../createMediaStore';
 import { createPushGateway } from '../createPushGateway';
 import { appLock } from './appLock';
+import { appSwitcher } from './appSwitcher';
 import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
 import { datePicker } from './datePicker';
@@ -11,11 +11,13 @@ import { files } from './files';
 import { notifier } from './notifier';
 import { photoPicker } from './photoPicker';
 import { share } from './share';
+import { storage } from './storage';
 import { TransitionBoundary } from './TransitionBoundary';
 
 export function createNativeServices(backend) {
   return {
     appLock,
+    appSwitcher,
     backend,
     clipboard,
     connectivity,
@@ -29,7 +31,7 @@ export function createNativeServices(backend) {
     photoPicker,
     pushGateway: createPushGateway({ backend }),
     share,
-    storage: createAsyncStorage('postreel'),
+    storage,
     TransitionBoundary,
   };
 }
