@@ -7,6 +7,16 @@ import { createBackend, initializeFirebase } from './src/services/firebase/creat
 import { createNativeServices } from './src/services/native/createNativeServices';
 import { keychainStorage } from './src/services/native/keychainStorage';
 
+const REQUIRED_SETTINGS = ['projectId', 'apiKey', 'region'];
+
+const missingNames = REQUIRED_SETTINGS.filter(name => !appConfig.firebase?.[name]);
+if (missingNames.length > 0) {
+  throw new Error(
+    `Missing configuration in app.json: ${missingNames.map(name => `firebase.${name}`).join(', ')}. ` +
+      'See docs/deployment.md, or use `npm run dev`, which needs none.',
+  );
+}
+
 const { region, ...options } = appConfig.firebase;
 const firebase = initializeFirebase({
   options,

@@ -20,8 +20,11 @@ import { watchState } from './watchState';
 const selectSessionKey = state => `${selectSessionId(state)}/${selectOrgId(state)}`;
 const selectEngineKey = state => (selectServerMember(state) ? selectSessionKey(state) : null);
 
-/** The Redux store, and everything outside React that follows the session: watchers and sync engine. */
-export function createRuntime(services) {
+/**
+ * The Redux store, and everything outside React that follows the session: watchers and sync engine.
+ * `onEngineFailure` receives the error if the session's engine cannot load its data from storage.
+ */
+export function createRuntime(services, { onEngineFailure } = {}) {
   const { backend, storage, connectivity, logError } = services;
   const queueTask = createTaskQueue();
   const store = createStore({
@@ -60,7 +63,12 @@ export function createRuntime(services) {
       });
     }
     if (nextEngine) {
-      queueLoggedTask('Starting the sync engine', nextEngine.start);
+      queueTask(nextEngine.start).catch(error => {
+        logError('Starting the sync engine failed', error);
+        if (engine === nextEngine) {
+          onEngineFailure?.(error);
+        }
+      });
     }
   }
 
