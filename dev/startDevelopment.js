@@ -1,11 +1,15 @@
+import './useEmulators.js';
 import fs from 'node:fs';
 import path from 'node:path';
+import { MINUTE_MS } from '../functions/domain/dates.js';
+import { sendMailDigests } from '../functions/src/notifications/sendMailDigests.js';
 import { assertPortFree } from './backend/prerequisites.js';
 import { runProgram } from './backend/runProgram.js';
 import { runUntilStopped } from './backend/runUntilStopped.js';
 import { startBackend } from './backend/startBackend.js';
 import { seedDemoStudio } from './demo/seedDemoStudio.js';
 import { DATA_DIRECTORY, HOST, PORTS, ROOT_DIRECTORY, WEB_ORIGIN } from './environment.js';
+import { createDevGateways } from './functions/createDevGateways.js';
 
 const metroPort = process.env.RCT_METRO_PORT ?? '8081';
 
@@ -14,6 +18,16 @@ function reloadFunctionsOnChange() {
   const entryPath = path.join(ROOT_DIRECTORY, 'dev/functions/index.js');
   const touchEntry = () => fs.utimesSync(entryPath, new Date(), new Date());
   fs.watch(path.join(ROOT_DIRECTORY, 'functions'), { recursive: true }, touchEntry);
+}
+
+/** The emulator runs no schedules, so this process calls the digest's handler. */
+function startMailDigests(onStarted) {
+  const gateways = createDevGateways();
+  const timer = setInterval(
+    () => sendMailDigests(gateways).catch(error => console.error('Mail digests failed:', error)),
+    MINUTE_MS,
+  );
+  onStarted(() => clearInterval(timer));
 }
 
 await runUntilStopped(async onStarted => {
@@ -25,6 +39,7 @@ await runUntilStopped(async onStarted => {
   await startBackend({ hasPreview: true, dataDirectory: DATA_DIRECTORY }, onStarted);
   await seedDemoStudio();
   reloadFunctionsOnChange();
+  startMailDigests(onStarted);
 
   console.log(`
 Postreel is running: ${WEB_ORIGIN}/dev
