@@ -136,3 +136,15 @@ test('refuses access to a project of another organization', async () => {
   const access = { ...getDefaultAccess('member'), projectIds: [project.id] };
   await expect(createInvite({ access })).rejects.toMatchObject({ code: 'not_found' });
 });
+
+test.each([
+  ['removeMember', {}],
+  ['updateMember', { access: { role: 'coordinator' } }],
+])('%s revokes the invites that this admin made, and no others', async (name, payload) => {
+  const otherAdmin = await studio.addMember({ role: 'admin' });
+  const otherClient = await signInClient(otherAdmin);
+  await otherClient.runCommand('createInvites', { access: getDefaultAccess('admin'), emails: [] });
+  const { code } = await createInvite();
+  await admin.runCommand(name, { uid: otherAdmin.uid, ...payload });
+  expect(await admin.runCommand('listInvites')).toMatchObject([{ code }]);
+});

@@ -8,7 +8,7 @@ import { writeChanges } from '../mutations/writeChanges.js';
 import { updateAccount } from '../signIn/sessions.js';
 import { buildAdminActivity } from './buildAdminActivity.js';
 import { buildForcedTimerStop } from './buildForcedTimerStop.js';
-import { buildUnusedInvitesQuery } from './invites.js';
+import { listInviteReferencesByCreator } from './invites.js';
 
 /**
  * Ends the membership of `uid`, who leaves if they are `actorUid` and is removed otherwise. Their work
@@ -20,14 +20,10 @@ export function endMembership({ orgId, uid, actorUid }) {
     await reader.acquireLock('members');
     const member = await loadActiveMember(reader, uid);
     const activeMembers = await reader.listDocuments('members', [['status', '==', 'active']]);
-    const isOnlyMember = activeMembers.length === 1;
-    if (!isOnlyMember) {
+    if (activeMembers.length > 1) {
       assertAnotherAdmin(activeMembers, uid);
     }
-    // A studio without members must not gain one through an old invite.
-    const staleInvites = isOnlyMember
-      ? (await transaction.get(buildUnusedInvitesQuery(orgId))).docs
-      : [];
+    const inviteReferences = await listInviteReferencesByCreator(transaction, orgId, uid);
     const summary = uid === actorUid ? 'left the studio' : 'removed a member';
     const records = await writeChanges(source, [
       buildUpdate('members', member, { status: 'removed' }),
@@ -35,7 +31,7 @@ export function endMembership({ orgId, uid, actorUid }) {
       ...(await buildForcedTimerStop(source, uid)),
       buildAdminActivity({ action: 'endMembership', actorUid, summary, details: { uid } }),
     ]);
-    staleInvites.forEach(invite => transaction.delete(invite.ref));
+    inviteReferences.forEach(reference => transaction.delete(reference));
     updateAccount(transaction, uid, { orgId: null, formerOrgIds: FieldValue.arrayUnion(orgId) });
     return records;
   });

@@ -57,7 +57,7 @@ export const createInvites = {
     const names = { organizationName: organization.name, senderName: member.displayName };
     return Promise.all(
       addresses.map(async email => {
-        const invite = await insertInvite({ orgId, access, email });
+        const invite = await insertInvite({ orgId, access, email, createdBy: uid });
         return {
           ...invite,
           isMailed: email !== null && (await mailInvite(gateways.mailer, invite, names)),

@@ -19,7 +19,7 @@ export function isInviteOpen(invite) {
   return Boolean(invite) && !invite.usedBy && invite.expiresAt > Date.now();
 }
 
-export function buildUnusedInvitesQuery(orgId) {
+function buildUnusedInvitesQuery(orgId) {
   return firestore.collection('invites').where('orgId', '==', orgId).where('usedBy', '==', null);
 }
 
@@ -31,14 +31,21 @@ export async function listOpenInvites(orgId) {
     .sort((left, right) => right.expiresAt - left.expiresAt);
 }
 
+/** An admin who loses that role must not regain it through a code that they kept. */
+export async function listInviteReferencesByCreator(transaction, orgId, uid) {
+  const query = buildUnusedInvitesQuery(orgId).where('createdBy', '==', uid);
+  return (await transaction.get(query)).docs.map(snapshot => snapshot.ref);
+}
+
 /** `email` is the address that it is mailed to, or null. Anyone who has the code can use it. */
-export async function insertInvite({ orgId, access, email }) {
+export async function insertInvite({ orgId, access, email, createdBy = null }) {
   const expiresAt = Date.now() + INVITE_LIFETIME_DAYS * DAY_MS;
   const invite = {
     code: createInviteCode(),
     orgId,
     access,
     email,
+    createdBy,
     expiresAt,
     usedBy: null,
     purgeAt: expiresAt,

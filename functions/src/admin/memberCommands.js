@@ -12,13 +12,14 @@ import { assertProjectsExist } from './assertProjectsExist.js';
 import { buildAdminActivity } from './buildAdminActivity.js';
 import { buildForcedTimerStop } from './buildForcedTimerStop.js';
 import { endMembership } from './endMembership.js';
+import { listInviteReferencesByCreator } from './invites.js';
 
 export const updateMember = {
   access: 'admin',
   schema: z.strictObject({ uid: idSchema, access: accessSchema.partial() }),
   async run({ payload: { uid, access }, caller }) {
     await assertProjectsExist(caller.orgId, access.projectIds);
-    return runOrganizationTransaction(caller.orgId, async source => {
+    return runOrganizationTransaction(caller.orgId, async (source, transaction) => {
       const reader = createReader(source);
       await reader.acquireLock('members');
       const member = { ...(await loadActiveMember(reader, uid)), ...access };
@@ -31,7 +32,10 @@ export const updateMember = {
           uid,
         );
       }
-      return writeChanges(source, [
+      const inviteReferences = isAdmin(member)
+        ? []
+        : await listInviteReferencesByCreator(transaction, caller.orgId, uid);
+      const records = await writeChanges(source, [
         buildUpdate('members', member, access),
         ...(await buildTeamRemovals(reader, member)),
         ...(hasSection(member, 'work_hours') ? [] : await buildForcedTimerStop(source, uid)),
@@ -42,6 +46,8 @@ export const updateMember = {
           details: { uid, ...access },
         }),
       ]);
+      inviteReferences.forEach(reference => transaction.delete(reference));
+      return records;
     });
   },
 };
