@@ -1,6 +1,8 @@
+import { createDiskMediaStore } from '../../dev/media/createDiskMediaStore.js';
 import { addProject } from '../../dev/studio/addProject.js';
 import { createStudio } from '../../dev/studio/createStudio.js';
 import { createId } from '../../functions/domain/ids.js';
+import { getMediaKeyPrefix } from '../../functions/domain/media/keys.js';
 import { readDocument } from '../../functions/src/documents.js';
 import { auth } from '../../functions/src/firebase.js';
 import { signInClient } from '../support/client.js';
@@ -115,6 +117,9 @@ describe('sessions', () => {
 });
 
 describe('after an account is deleted', () => {
+  const mediaStore = createDiskMediaStore();
+  const getReportKey = () => `${getMediaKeyPrefix(arun, 'reports')}/hours`;
+
   beforeEach(async () => {
     await studio.writeDocument('supportTickets', {
       uid: arun.uid,
@@ -123,6 +128,8 @@ describe('after an account is deleted', () => {
       screenshotKey: null,
       status: 'closed',
     });
+    await studio.writeDocument('reports', { createdBy: arun.uid, fileKey: getReportKey() });
+    await mediaStore.putObject(getReportKey(), Buffer.from('Arun Rao,90'), 'text/csv');
     await (await signInClient(arun)).runCommand('deleteAccount');
   });
 
@@ -136,6 +143,11 @@ describe('after an account is deleted', () => {
       displayName: 'Former member',
       status: 'removed',
     });
+  });
+
+  test('the exported reports and their files are gone', async () => {
+    expect(await studio.listDocuments('reports')).toEqual([]);
+    expect(await mediaStore.readObject(getReportKey())).toBeNull();
   });
 
   test('the support tickets are gone', async () => {
