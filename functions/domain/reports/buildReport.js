@@ -1,5 +1,7 @@
 import { groupBy, sortBy } from '../arrays.js';
+import { getDateAt } from '../dates.js';
 import { formatDate, joinParts } from '../format.js';
+import { createZoneOffsetGetter } from '../timeZones.js';
 import { describeProject, NO_DATA_TEXT } from './blocks.js';
 import { buildDeliveriesReport } from './buildDeliveriesReport.js';
 import { buildHoursReport } from './buildHoursReport.js';
@@ -21,12 +23,6 @@ const NO_DATA_MESSAGES = {
   hours: 'No hours were logged in this period.',
   post_report: 'No project had started by the end of this period.',
 };
-
-/** Returns a function from an instant to its `YYYY-MM-DD` date in `timeZone`. */
-function createDateConverter(timeZone) {
-  // Swedish writes dates in ISO 8601 order.
-  return new Intl.DateTimeFormat('sv-SE', { timeZone }).format;
-}
 
 function groupRecordsByProject(projects, documents) {
   const groupEntries = Object.entries(documents).map(([collection, records]) => [
@@ -69,7 +65,8 @@ function buildHeader({ request, scope, today }, { organization, projects }) {
  * `documents`. It runs on the server, because phones lack named time zones.
  */
 export function buildReport({ request, scope, source, now }) {
-  const getDate = createDateConverter(source.organization.timeZone);
+  const getOffsetMinutes = createZoneOffsetGetter(source.organization.timeZone);
+  const getDate = instant => getDateAt(instant, getOffsetMinutes(instant));
   const namesByUid = new Map(source.members.map(member => [member.uid, member.displayName]));
   const context = { request, scope, getDate, namesByUid, today: getDate(now) };
   const projects = listReportedProjects(source.projects, context);
