@@ -1,10 +1,6 @@
-import { createHash } from 'node:crypto';
 import { Refusal } from '../domain/Refusal.js';
 import { firestore } from './firebase.js';
-
-export function hashKey(key) {
-  return createHash('sha256').update(key).digest('hex');
-}
+import { hashKey } from './hashKey.js';
 
 /** Counts `cost` against `key`, and refuses with `message` past `limit` in a window of `windowMs`. */
 export function consumeRateLimit({ key, limit, windowMs, message, cost = 1 }) {

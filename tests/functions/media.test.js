@@ -1,7 +1,13 @@
 import { createStudio } from '../../dev/studio/createStudio.js';
+import { HOUR_MS } from '../../functions/domain/dates.js';
 import { createId } from '../../functions/domain/ids.js';
 import { getMediaKeyPrefix } from '../../functions/domain/media/keys.js';
-import { buildUploadHeaders, MAX_PHOTO_BYTES } from '../../functions/domain/media/uploads.js';
+import {
+  buildUploadHeaders,
+  MAX_HOURLY_UPLOAD_COUNT,
+  MAX_PHOTO_BYTES,
+} from '../../functions/domain/media/uploads.js';
+import { consumeRateLimit } from '../../functions/src/consumeRateLimit.js';
 import { createClient, signInClient } from '../support/client.js';
 
 const FILE = { size: 5, contentType: 'image/jpeg' };
@@ -84,3 +90,10 @@ test('a teammate cannot remove a photo', () =>
   expect(teammate.runCommand('removeMedia', { key: createKey(sender) })).rejects.toMatchObject(
     FORBIDDEN,
   ));
+
+test('refuses an upload past the hourly limit', async () => {
+  const uploader = await addCaller(await createStudio(), { projectIds: ['monsoon-tapes'] });
+  const limit = MAX_HOURLY_UPLOAD_COUNT;
+  await consumeRateLimit({ key: `uploads/${uploader.uid}`, limit, cost: limit, windowMs: HOUR_MS });
+  await expect(uploadPhoto(uploader)).rejects.toMatchObject({ code: 'rate_limited' });
+});

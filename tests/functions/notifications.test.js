@@ -108,14 +108,28 @@ describe('with a recipient', () => {
       );
     });
 
+    async function queuePush() {
+      const payload = { id: 'first', type: 'task_assigned', projectId: context.project.id };
+      await createFirestorePushGateway().send(context.recipient.uid, payload);
+      return payload;
+    }
+
+    test('a waiting push is dropped when its project is lost', async () => {
+      const client = await signInClient(context.recipient);
+      await client.runCommand('registerPush');
+      await queuePush();
+      await updateRecipient({ projectIds: [] });
+      expect(await client.runCommand('claimPushes')).toEqual({ payloads: [] });
+    });
+
     test('only a registered session claims a push, and only once', async () => {
       const registered = await signInClient(context.recipient);
       const unregistered = await signInClient(context.recipient);
       await registered.runCommand('registerPush');
-      await createFirestorePushGateway().send(context.recipient.uid, { id: 'first' });
+      const payload = await queuePush();
 
       expect(await unregistered.runCommand('claimPushes')).toEqual({ payloads: [] });
-      expect(await registered.runCommand('claimPushes')).toEqual({ payloads: [{ id: 'first' }] });
+      expect(await registered.runCommand('claimPushes')).toEqual({ payloads: [payload] });
       expect(await registered.runCommand('claimPushes')).toEqual({ payloads: [] });
     });
   });
@@ -141,6 +155,15 @@ describe('with a recipient', () => {
           text: expect.stringContaining('Monsoon Tapes: Conform reel 2'),
         },
       ]);
+    });
+
+    test('lists the first 20 notifications, and counts them all', async () => {
+      for (let index = 0; index < 21; index += 1) {
+        await addOldNotification();
+      }
+      const [{ subject, text }] = await runDigest();
+      expect(subject).toBe('21 unread notifications in Postreel');
+      expect(text.match(/Conform reel 2/g)).toHaveLength(20);
     });
 
     test('mails a notification once', async () => {

@@ -1,6 +1,11 @@
 import { createStudio } from '../../dev/studio/createStudio.js';
+import { HOUR_MS } from '../../functions/domain/dates.js';
 import { createId } from '../../functions/domain/ids.js';
-import { mailSupportTicket } from '../../functions/src/support/mailSupportTicket.js';
+import { consumeRateLimit } from '../../functions/src/consumeRateLimit.js';
+import {
+  mailSupportTicket,
+  MAX_HOURLY_TICKET_COUNT,
+} from '../../functions/src/support/mailSupportTicket.js';
 
 const JPEG_CONTENT = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 
@@ -11,7 +16,7 @@ beforeAll(async () => {
 });
 
 /** Handles the creation event of one ticket `eventCount` times, and returns the mails. */
-async function collectMails({ screenshot = null, eventCount = 1 } = {}) {
+async function collectMails({ author = user, screenshot = null, eventCount = 1 } = {}) {
   const sendMail = vi.fn();
   const gateways = {
     mailer: { sendMail },
@@ -20,8 +25,8 @@ async function collectMails({ screenshot = null, eventCount = 1 } = {}) {
   };
   const ticket = {
     id: createId(),
-    orgId: user.orgId,
-    uid: user.uid,
+    orgId: author.orgId,
+    uid: author.uid,
     subject: 'Export fails',
     body: 'The hours report does not open.',
     screenshotKey: 'key',
@@ -55,4 +60,11 @@ test('attaches the screenshot', async () => {
 test('leaves out an upload that is not a photo', async () => {
   const [mail] = await collectMails({ screenshot: Buffer.from('plain text') });
   expect(mail.attachments).toEqual([]);
+});
+
+test('holds back the tickets past the author’s hourly limit', async () => {
+  const author = (await createStudio()).admin;
+  const limit = MAX_HOURLY_TICKET_COUNT;
+  await consumeRateLimit({ key: `support/${author.uid}`, limit, cost: limit, windowMs: HOUR_MS });
+  await expect(collectMails({ author })).rejects.toMatchObject({ code: 'rate_limited' });
 });

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
+export const MAX_HOURLY_UPLOAD_COUNT = 300;
+const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
 
 export const photoFileSchema = z.object({
   size: z

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { HOUR_MS } from '../../domain/dates.js';
 import { canReadMedia, canWriteMedia } from '../../domain/media/keys.js';
-import { photoFileSchema } from '../../domain/media/uploads.js';
+import { MAX_HOURLY_UPLOAD_COUNT, photoFileSchema } from '../../domain/media/uploads.js';
 import { createForbiddenRefusal } from '../../domain/Refusal.js';
+import { consumeRateLimit } from '../consumeRateLimit.js';
 
 const keyShape = { key: z.string().max(300) };
 
@@ -16,6 +18,12 @@ export const getMediaUploadUrl = {
   schema: z.strictObject({ ...keyShape, ...photoFileSchema.shape }),
   async run({ payload: { key, ...file }, caller, gateways }) {
     assertAccess(canWriteMedia(caller.member, key));
+    await consumeRateLimit({
+      key: `uploads/${caller.uid}`,
+      limit: MAX_HOURLY_UPLOAD_COUNT,
+      windowMs: HOUR_MS,
+      message: 'You’ve sent a lot of photos. Try again in an hour.',
+    });
     return { url: await gateways.mediaStore.getUploadUrl(key, file) };
   },
 };

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { canOpenNotification } from '../../domain/notifications/describeNotification.js';
+import { readDocument } from '../documents.js';
 import { firestore } from '../firebase.js';
 import { claimSessionPushes } from '../push/sessionPushes.js';
 import { readIdentity, updateAccount } from '../signIn/sessions.js';
@@ -12,10 +14,15 @@ export const registerPush = {
   },
 };
 
+/** Access is checked again, because it may have been reduced while a push was waiting. */
 export const claimPushes = {
   access: 'session',
   schema: z.strictObject({}),
-  run: async ({ caller }) => ({ payloads: await claimSessionPushes(caller) }),
+  async run({ caller }) {
+    const payloads = await claimSessionPushes(caller);
+    const member = caller.orgId && (await readDocument(caller, 'members', caller.uid));
+    return { payloads: payloads.filter(payload => member && canOpenNotification(member, payload)) };
+  },
 };
 
 export const setMailDigest = {

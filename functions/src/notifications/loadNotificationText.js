@@ -1,4 +1,5 @@
 import { isLiveDocument } from '../../domain/changes.js';
+import { getReceiptId } from '../../domain/chat/receipts.js';
 import {
   canOpenNotification,
   describeNotification,
@@ -8,7 +9,7 @@ import { readDocument } from '../documents.js';
 
 /** A mention that its recipient has read in the chat needs no reminder. */
 async function isReadInChat(notification, message) {
-  const receiptId = `${notification.uid}_${notification.projectId}`;
+  const receiptId = getReceiptId(notification.uid, notification.projectId);
   const receipt = await readDocument(notification, 'receipts', receiptId);
   return receipt?.readAt >= message.createdAt;
 }

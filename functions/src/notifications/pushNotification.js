@@ -1,5 +1,5 @@
+import { runOnce } from '../runOnce.js';
 import { loadNotificationText } from './loadNotificationText.js';
-import { runOnce } from './runOnce.js';
 
 export async function pushNotification({ pushGateway }, notification) {
   const { id, orgId, uid, type, projectId, targetId } = notification;

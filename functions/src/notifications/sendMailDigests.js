@@ -10,6 +10,7 @@ const UNREAD_DELAY_MS = 5 * 60 * 1000;
 // Ends the retries for an address that keeps failing.
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const MAX_NOTIFICATIONS_PER_RUN = 2000;
+const MAX_PARAGRAPH_COUNT = 20;
 
 async function listDueNotifications(now) {
   const snapshot = await firestore
@@ -26,7 +27,7 @@ async function listDueNotifications(now) {
 
 function buildDigest(texts) {
   const paragraphs = [
-    ...texts.map(({ title, body }) => `${title}\n${body}`.trim()),
+    ...texts.slice(0, MAX_PARAGRAPH_COUNT).map(({ title, body }) => `${title}\n${body}`.trim()),
     'Open Postreel to see more. To stop these mails, turn off “Mail me what I miss” in Profile.',
   ];
   return {

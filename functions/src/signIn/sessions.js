@@ -1,9 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { createId } from '../../domain/ids.js';
 import { readSnapshot } from '../../domain/timestamps.js';
-import { hashKey } from '../consumeRateLimit.js';
 import { getDocumentReference, readDocument, serializeDocument } from '../documents.js';
 import { auth, firestore } from '../firebase.js';
+import { hashKey } from '../hashKey.js';
 
 /** The document that makes an address unique, and names its account. */
 export function getEmailReference(email) {

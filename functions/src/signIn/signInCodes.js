@@ -2,8 +2,8 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { MINUTE_MS } from '../../domain/dates.js';
 import { Refusal } from '../../domain/Refusal.js';
-import { hashKey } from '../consumeRateLimit.js';
 import { firestore } from '../firebase.js';
+import { hashKey } from '../hashKey.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;

@@ -1,5 +1,5 @@
-import { hashKey } from '../consumeRateLimit.js';
-import { firestore } from '../firebase.js';
+import { firestore } from './firebase.js';
+import { hashKey } from './hashKey.js';
 
 // Longer than a trigger's timeout, so that a lease ends only after its holder has stopped.
 const LEASE_MS = 2 * 60 * 1000;
