@@ -59,3 +59,9 @@ export function formatSize(sizeGb) {
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** `text` on one line, cut with an ellipsis after `maxLength` code points. */
+export function truncateLine(text, maxLength) {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, maxLength).join('') + (characters.length > maxLength ? '…' : '');
+}

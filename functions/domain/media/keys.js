@@ -39,3 +39,7 @@ export function canReadMedia(member, key) {
 export function canWriteMedia(member, key) {
   return canReadMedia(member, key) && parseMediaKey(key).uid === member.uid;
 }
+
+export function isOwnMediaKey(member, key, area) {
+  return canWriteMedia(member, key) && parseMediaKey(key).area === area;
+}

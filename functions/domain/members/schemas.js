@@ -6,7 +6,7 @@ import { createTextSchema, emailSchema, idSchema } from '../schemas.js';
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_LIFETIME_DAYS = 7;
-export const MAX_INVITE_ADDRESS_COUNT = 50;
+const MAX_INVITE_ADDRESS_COUNT = 50;
 export const MAX_INVITE_COUNT_PER_DAY = 200;
 
 export const displayNameSchema = createTextSchema(60, 'Enter your name');

@@ -1,4 +1,5 @@
 import { canReadDocument } from '../collections.js';
+import { truncateLine } from '../format.js';
 
 const MAX_PREVIEW_LENGTH = 140;
 
@@ -25,10 +26,7 @@ export function canOpenNotification(member, { type, projectId }) {
 }
 
 function getPreview(target) {
-  const text = target.title ?? (target.text || 'Photo');
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
+  return truncateLine(target.title ?? (target.text || 'Photo'), MAX_PREVIEW_LENGTH);
 }
 
 /** The text of a notification. `project` and `target` may be null. */

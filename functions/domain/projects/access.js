@@ -1,6 +1,6 @@
 import { buildUpdate } from '../changes.js';
 import { loadActiveMember } from '../members/loadMember.js';
-import { assertCoordinator, assertProject, hasProject } from '../permissions.js';
+import { assertCoordinator, assertProject, hasProject, NO_PROJECT } from '../permissions.js';
 import { Refusal } from '../Refusal.js';
 
 /** Loads the project that `payload.projectId` names, after checking the member's access. */
@@ -16,6 +16,11 @@ export async function loadActiveProject(context) {
     throw new Refusal('project_archived', 'This project is archived. Restore it to make changes.');
   }
   return project;
+}
+
+/** As `loadActiveProject`, and null for a record that belongs to `NO_PROJECT`. */
+export function loadOptionalProject(context) {
+  return context.payload.projectId === NO_PROJECT ? null : loadActiveProject(context);
 }
 
 /** As `loadActiveProject`, for a change that only coordinators may make. */

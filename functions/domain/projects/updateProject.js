@@ -3,6 +3,7 @@ import { buildUpdate } from '../changes.js';
 import { addDays, countDaysBetween } from '../dates.js';
 import { formatCount, formatDate } from '../format.js';
 import { dateSchema, idSchema, parseOrRefuse } from '../schemas.js';
+import { isTaskOpen } from '../tasks/rules.js';
 import { loadManagedProject } from './access.js';
 import { assertDateOrder, describeProjectFields } from './createProject.js';
 import { getNodePercent } from './progress.js';
@@ -18,7 +19,7 @@ export function getOpenDatedRecords({ nodes, deliveries, tasks }) {
   const openRecords = {
     nodes: nodes.filter(node => getNodePercent(node, nodes) < 100),
     deliveries: deliveries.filter(delivery => ['pending', 'rejected'].includes(delivery.status)),
-    tasks: tasks.filter(task => task.status !== 'done'),
+    tasks: tasks.filter(isTaskOpen),
   };
   return DATED_COLLECTIONS.flatMap(collection =>
     openRecords[collection]

@@ -1,6 +1,6 @@
-import { getVersionedTitle } from '../deliveries/describeDelivery.js';
+import { formatDeliveryCount, getVersionedTitle } from '../deliveries/describeDelivery.js';
 import { summarizeDeliveries } from '../deliveries/summary.js';
-import { formatCount, joinParts } from '../format.js';
+import { joinParts } from '../format.js';
 import { DELIVERY_STATUS_LABELS } from '../labels.js';
 import { buildProjectBlocks, buildStatusCell, createDateFormatter } from './blocks.js';
 import { getNodeLabels } from './calculateProgress.js';
@@ -70,7 +70,7 @@ function buildFigures(rows) {
 function buildTable(rows, formatDate) {
   return {
     type: 'table',
-    title: formatCount(rows.length, 'delivery', 'deliveries'),
+    title: formatDeliveryCount(rows.length),
     columns: TABLE_COLUMNS,
     rows: rows.map(row => [
       getRowLabel(row),

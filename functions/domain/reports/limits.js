@@ -1,6 +1,6 @@
 import { Refusal } from '../Refusal.js';
 
-export const MAX_RECORD_COUNT = 50000;
+const MAX_RECORD_COUNT = 50000;
 export const MAX_PDF_ROW_COUNT = 10000;
 
 function formatNumber(count) {

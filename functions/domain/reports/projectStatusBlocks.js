@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../dates.js';
+import { formatDeliveryCount } from '../deliveries/describeDelivery.js';
 import { formatCount, formatDate } from '../format.js';
 import {
   buildBarsBlock,
@@ -74,7 +75,7 @@ function buildFigures(status) {
     {
       label: 'Overdue',
       value: String(overdueDeliveries.length),
-      caption: `of ${formatCount(deliveries.length, 'delivery', 'deliveries')}`,
+      caption: `of ${formatDeliveryCount(deliveries.length)}`,
       ...(overdueDeliveries.length > 0 && { tone: 'danger' }),
     },
   ];

@@ -1,16 +1,11 @@
 import { loadActiveMember } from '../members/loadMember.js';
 import { formatMemberReference } from '../members/references.js';
 import { assertCoordinator, assertSection, NO_PROJECT } from '../permissions.js';
-import { assertTeamMember, loadActiveProject } from '../projects/access.js';
+import { assertTeamMember } from '../projects/access.js';
 
 export function assertScheduler(member) {
   assertSection(member, 'schedules');
   assertCoordinator(member);
-}
-
-/** Loads the active project of `payload.projectId`, or returns null for `NO_PROJECT`. */
-export function loadOptionalProject(context) {
-  return context.payload.projectId === NO_PROJECT ? null : loadActiveProject(context);
 }
 
 export function loadResource(reader, resourceId) {

@@ -1,14 +1,9 @@
 import { z } from 'zod';
 import { buildCreate } from '../changes.js';
 import { buildNotifications } from '../notifications/buildNotifications.js';
+import { loadOptionalProject } from '../projects/access.js';
 import { idSchema } from '../schemas.js';
-import {
-  assertBookablePerson,
-  assertScheduler,
-  loadOptionalProject,
-  loadResource,
-  loadSubjectName,
-} from './access.js';
+import { assertBookablePerson, assertScheduler, loadResource, loadSubjectName } from './access.js';
 import { assertAvailable } from './availability.js';
 import { assertBookingIntervals, assertBookingSubjects } from './bookingRules.js';
 import { describeBookingFields, formatOccurrenceDates } from './describeBooking.js';

@@ -1,14 +1,10 @@
 import { z } from 'zod';
 import { buildCreate, buildUpdate } from '../changes.js';
-import { canWriteMedia, parseMediaKey } from '../media/keys.js';
+import { isOwnMediaKey } from '../media/keys.js';
 import { NO_PROJECT } from '../permissions.js';
 import { createForbiddenRefusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import { ticketFieldsSchema } from './schemas.js';
-
-function isOwnScreenshot(member, key) {
-  return canWriteMedia(member, key) && parseMediaKey(key).area === 'support';
-}
 
 export const createSupportTicket = {
   schema: ticketFieldsSchema.extend({ ticketId: idSchema }),
@@ -18,7 +14,7 @@ export const createSupportTicket = {
   }),
   getMediaKeys: ({ screenshotKey }) => (screenshotKey ? [screenshotKey] : []),
   async getResult({ payload: { ticketId, ...fields }, member }) {
-    if (fields.screenshotKey !== null && !isOwnScreenshot(member, fields.screenshotKey)) {
+    if (fields.screenshotKey !== null && !isOwnMediaKey(member, fields.screenshotKey, 'support')) {
       throw createForbiddenRefusal('Attach the screenshot again.');
     }
     const ticket = { id: ticketId, uid: member.uid, ...fields, status: 'open' };

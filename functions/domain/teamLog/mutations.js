@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { assertNotFutureDate } from '../assertNotFutureDate.js';
 import { buildCreate, buildDelete, buildUpdate } from '../changes.js';
-import { assertProject, assertSection, NO_PROJECT } from '../permissions.js';
-import { loadActiveProject } from '../projects/access.js';
+import { assertProject, assertSection } from '../permissions.js';
+import { loadOptionalProject } from '../projects/access.js';
 import { createForbiddenRefusal } from '../Refusal.js';
 import { idSchema } from '../schemas.js';
 import { logEntryFieldsSchema } from './schemas.js';
@@ -26,9 +26,7 @@ export const createLogEntry = {
     const { entryId, projectId, text, date } = context.payload;
     assertSection(context.member, 'team_log');
     assertNotFutureDate(date, context);
-    if (projectId !== NO_PROJECT) {
-      await loadActiveProject(context);
-    }
+    await loadOptionalProject(context);
     const entry = { id: entryId, projectId, text, date, authorUid: context.member.uid };
     return { changes: [buildCreate('logEntries', entry)] };
   },

@@ -13,7 +13,7 @@ import {
 import { Refusal } from '../Refusal.js';
 
 // Keeps one outbox entry below the size that Android can read back.
-export const MAX_STRUCTURE_RECORD_COUNT = 2500;
+const MAX_STRUCTURE_RECORD_COUNT = 2500;
 
 const plannedDeliverySchema = deliveryFieldsSchema
   .pick({ title: true, format: true, recipient: true, recipientType: true, dueDate: true })

@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays.js';
 import { getWeekStart } from '../dates.js';
 
 // A running timer has `minutes: 0`, so it adds nothing to a total until it stops.
@@ -33,9 +34,7 @@ export function listTotalsBy(entries, field) {
  * first, with an item for each person who has one of `entries`.
  */
 export function listPersonProjectTotals(entries) {
-  const entriesByUid = new Map(entries.map(entry => [entry.uid, []]));
-  entries.forEach(entry => entriesByUid.get(entry.uid).push(entry));
-  return [...entriesByUid]
+  return [...groupBy(entries, entry => entry.uid)]
     .map(([id, personEntries]) => ({
       id,
       minutes: sumMinutes(personEntries),

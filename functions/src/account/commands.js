@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { buildUpdate } from '../../domain/changes.js';
-import { canWriteMedia, parseMediaKey } from '../../domain/media/keys.js';
+import { isOwnMediaKey } from '../../domain/media/keys.js';
 import { createForbiddenRefusal } from '../../domain/Refusal.js';
 import { idSchema } from '../../domain/schemas.js';
 import { endMembership } from '../admin/endMembership.js';
@@ -11,15 +11,11 @@ import { writeChanges } from '../mutations/writeChanges.js';
 import { readIdentity } from '../signIn/sessions.js';
 import { eraseAccount } from './eraseAccount.js';
 
-function isOwnAvatarKey(member, key) {
-  return canWriteMedia(member, key) && parseMediaKey(key).area === 'avatars';
-}
-
 export const setProfilePhoto = {
   access: 'member',
   schema: z.strictObject({ photoKey: z.string().max(200).nullable() }),
   async run({ payload: { photoKey }, caller: { orgId, member }, gateways }) {
-    if (photoKey !== null && !isOwnAvatarKey(member, photoKey)) {
+    if (photoKey !== null && !isOwnMediaKey(member, photoKey, 'avatars')) {
       throw createForbiddenRefusal();
     }
     const records = await runOrganizationTransaction(orgId, source =>

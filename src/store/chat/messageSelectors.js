@@ -1,8 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { compareMessages } from '@postreel/functions/domain/chat/conversations';
 import { getReceiptStatus, getRecipientPositions } from '@postreel/functions/domain/chat/receipts';
 import { selectUid } from '../session/sessionSlice';
+import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 import { selectEntries } from '../sync/outboxSlice';
 import { selectDocuments, selectGroup } from '../sync/selectors';
 
@@ -18,7 +18,7 @@ const buildUnsentMessage = weakMapMemoize((entry, senderUid) => {
 const selectMessageEntries = createSelector(
   [selectEntries],
   entries => entries.filter(entry => entry.name === 'sendMessage'),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  SHALLOW_EQUAL_OPTIONS,
 );
 
 export const selectMessagesById = (state, projectId) => selectGroup(state, 'messages', projectId);

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import {
   countUnreadMessages,
   listIncomingTimes,
 } from '@postreel/functions/domain/chat/conversations';
 import { getReceiptId } from '@postreel/functions/domain/chat/receipts';
-import { sortBy } from '../../utils/arrays';
 import { selectActiveMembers, selectMemberName } from '../members/selectors';
 import { selectActiveProjects, selectProject } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { isAssetOverdue } from '@postreel/functions/domain/dataCentre/custody';
 import { joinParts } from '@postreel/functions/domain/format';
-import { sortBy } from '../../utils/arrays';
 import { includesText } from '../../utils/text';
 import { selectToday } from '../clock/clockSlice';
 import { selectHasSection, selectMemberName } from '../members/selectors';

@@ -1,6 +1,6 @@
+import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import { formatDuration } from '@postreel/functions/domain/deliveries/matrix';
 import { DELIVERY_STATUS_LABELS } from '@postreel/functions/domain/labels';
-import { groupBy, sortBy } from '../../utils/arrays';
 
 /** The fields that the list can be filtered and grouped by. */
 export const FACET_LABELS = {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { getTasksByNoteId } from '@postreel/functions/domain/deliveries/createTasksFromNotes';
 import { getDescendants } from '@postreel/functions/domain/projects/nodes';
-import { sortBy } from '../../utils/arrays';
 import { selectNode } from '../projects/nodeSelectors';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 

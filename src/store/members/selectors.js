@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { FORMER_MEMBER_NAME } from '@postreel/functions/domain/labels';
 import { resolveMemberReferences } from '@postreel/functions/domain/members/references';
 import { canCoordinate, hasSection, isAdmin } from '@postreel/functions/domain/permissions';
-import { sortBy } from '../../utils/arrays';
 import { selectOrgId, selectServerMember } from '../session/sessionSlice';
+import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 import { selectPendingEntries } from '../sync/outboxSlice';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 
@@ -28,7 +28,7 @@ export const selectPendingProjectIds = createSelector(
       .flatMap(entry => entry.changes)
       .filter(change => change.collection === 'projects' && change.type === 'create')
       .map(change => change.id),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  SHALLOW_EQUAL_OPTIONS,
 );
 
 /** The signed-in member, with access to the projects that they created and have not sent yet. */

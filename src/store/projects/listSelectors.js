@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import {
   getProjectHighlight,
   isProjectInProgress,
 } from '@postreel/functions/domain/attention/risks';
-import { sortBy } from '../../utils/arrays';
 import { selectToday } from '../clock/clockSlice';
 import { selectDocuments } from '../sync/selectors';
 import { selectProject, selectProjectPercent, selectProjects } from './selectors';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { sortNodes } from '@postreel/functions/domain/projects/nodes';
-import { sortBy } from '../../utils/arrays';
 import { selectCanCoordinate } from '../members/selectors';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 import { selectProject } from './selectors';

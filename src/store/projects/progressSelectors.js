@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '@postreel/functions/domain/arrays';
 import { buildProgressTable } from '@postreel/functions/domain/projects/progressTable';
-import { groupBy } from '../../utils/arrays';
 import { selectDocuments } from '../sync/selectors';
 import { selectSortedNodes } from './nodeSelectors';
 import { selectProject } from './selectors';
 
 const EMPTY_TABLE = { departments: [], rows: [] };
 
-export const selectProgressRecords = (state, projectId) =>
+const selectProgressRecords = (state, projectId) =>
   selectDocuments(state, 'departmentProgress', projectId);
 
 export const selectProgressTable = createSelector(

@@ -1,18 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { hasAllProjects } from '@postreel/functions/domain/permissions';
 import { MAX_RECENT_PROJECT_COUNT } from '@postreel/functions/domain/projects/openProject';
 import { getProjectPercent } from '@postreel/functions/domain/projects/progress';
-import { sortBy } from '../../utils/arrays';
 import { selectMember } from '../members/selectors';
+import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 import {
   selectDocument,
   selectDocuments,
   selectGroup,
   selectProjectsDocuments,
 } from '../sync/selectors';
-
-const keepEqualList = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 export const selectProject = (state, projectId) => selectDocument(state, 'projects', projectId);
 
@@ -29,7 +27,7 @@ export const selectActiveProjects = createSelector([selectProjects], projects =>
 export const selectActiveProjectIds = createSelector(
   [selectActiveProjects],
   projects => projects.map(project => project.id).sort(),
-  keepEqualList,
+  SHALLOW_EQUAL_OPTIONS,
 );
 
 /** The `projectIds` for a subscription across projects: undefined if the member has them all. */
@@ -54,5 +52,5 @@ export const selectRecentProjects = createSelector(
       .slice(0, MAX_RECENT_PROJECT_COUNT)
       .map(recentProject => projectsById[recentProject.projectId])
       .filter(project => project && project.status !== 'archived'),
-  keepEqualList,
+  SHALLOW_EQUAL_OPTIONS,
 );

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { canOpenReport, canUseReports } from '@postreel/functions/domain/reports/access';
-import { sortBy } from '../../utils/arrays';
 import { selectMember } from '../members/selectors';
 import { selectDocuments } from '../sync/selectors';
 import { useSubscription } from '../sync/useSubscription';

@@ -42,10 +42,10 @@ export function useReportPreview(request) {
     };
   }, [dispatch, request, canPreview, member.revision, isOnline, hasUnsentEdits, attemptCount]);
 
-  const retry = () => {
+  const reloadPreview = () => {
     setResult({});
     setAttemptCount(count => count + 1);
   };
 
-  return { ...(canPreview && result), canPreview, hasUnsentEdits, retry };
+  return { ...(canPreview && result), canPreview, hasUnsentEdits, retry: reloadPreview };
 }

@@ -67,7 +67,7 @@ export function listOccurrenceDates({ startDate, weekdays, untilDate }) {
 }
 
 /** The occurrence that starts on `date`. It keeps the form's clock times across daylight saving. */
-export function getOccurrenceInterval({ isAllDay, startDate, startTime, endDate, endTime }, date) {
+function getOccurrenceInterval({ isAllDay, startDate, startTime, endDate, endTime }, date) {
   const lastDate = addDays(date, countDaysBetween(startDate, endDate));
   return isAllDay
     ? { start: getLocalInstant(date), end: getLocalInstant(addDays(lastDate, 1)) }

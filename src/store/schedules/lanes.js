@@ -1,5 +1,5 @@
+import { groupBy } from '@postreel/functions/domain/arrays';
 import { HOUR_MS } from '@postreel/functions/domain/dates';
-import { groupBy } from '../../utils/arrays';
 import { getDaysInterval, getLocalInstant } from './localTime';
 
 const RULER_STEP_HOURS = 4;

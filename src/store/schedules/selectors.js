@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { getWeekStart, MINUTE_MS } from '@postreel/functions/domain/dates';
 import { hasAllProjects } from '@postreel/functions/domain/permissions';
 import { hasOverlap } from '@postreel/functions/domain/schedules/intervals';
 import { normalizeName } from '@postreel/functions/domain/schemas';
-import { sortBy } from '../../utils/arrays';
 import { selectNow, selectToday } from '../clock/clockSlice';
 import { selectMember, selectMemberName } from '../members/selectors';
 import { selectAllDocuments, selectDocument, selectDocuments } from '../sync/selectors';

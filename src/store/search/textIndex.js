@@ -7,7 +7,7 @@ const WORDS = /[\p{L}\p{N}\p{M}]+/gu;
 const MIN_TYPO_TERM_LENGTH = 4;
 const MAX_QUERY_TERM_COUNT = 8;
 
-export function tokenizeText(text) {
+function tokenizeText(text) {
   const foldedText = text
     .normalize('NFD')
     .replace(LATIN_ACCENTS, '')

@@ -10,7 +10,7 @@ import { createSearchIndex } from './createSearchIndex';
 const indexesByStore = new WeakMap();
 
 /** The index outlives the Search screen, until the user or their access changes. */
-export function getSearchIndex(store) {
+function getSearchIndex(store) {
   if (!indexesByStore.has(store)) {
     const searchIndex = createSearchIndex();
     const accessKey = selectAccessKey(store.getState());

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import {
   canSetTaskStatus,
@@ -12,13 +11,14 @@ import { selectMember } from '../members/selectors';
 import { selectIsProjectActive, selectNode } from '../projects/nodeSelectors';
 import { selectActiveDocuments } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
+import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 
 const selectActiveTasks = state => selectActiveDocuments(state, 'tasks');
 
 export const selectAssigneeTasks = createSelector(
   [selectActiveTasks, (state, uid) => uid],
   (tasks, uid) => tasks.filter(task => task.assigneeUid === uid),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  SHALLOW_EQUAL_OPTIONS,
 );
 
 export const selectMyTasks = state => selectAssigneeTasks(state, selectUid(state));

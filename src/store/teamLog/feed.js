@@ -1,7 +1,7 @@
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { addDays, getWeekStart } from '@postreel/functions/domain/dates';
 import { matchesFilters } from '@postreel/functions/domain/filters';
 import { NO_PROJECT } from '@postreel/functions/domain/permissions';
-import { sortBy } from '../../utils/arrays';
 
 // Each window starts this many weeks before the current week. They double, so that a sparse log
 // needs few queries, and they start on Mondays, so that a stored window stays valid for a week.

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
-import { sortBy } from '../../utils/arrays';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { selectActiveProjectIds, selectProject } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
+import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 import { selectAllDocuments, selectDocument, selectDocuments } from '../sync/selectors';
 
 /** The loaded entries of one project, or of all projects without `projectId`. */
@@ -14,7 +14,7 @@ export const selectHoursEntries = (state, projectId) =>
 export const selectOwnEntries = createSelector(
   [state => selectHoursEntries(state), selectUid],
   (entries, uid) => entries.filter(entry => entry.uid === uid),
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  SHALLOW_EQUAL_OPTIONS,
 );
 
 export const selectRunningTimer = createSelector(
