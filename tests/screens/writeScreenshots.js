@@ -2,12 +2,17 @@
 import { chromium } from '@playwright/test';
 import { findChromium } from '../../dev/backend/prerequisites.js';
 import { seedDemoStudio } from '../../dev/demo/seedDemoStudio.js';
-import { closeDevice, createDevice } from '../support/devices.js';
-import { loadScenes, openScene } from './scenes.js';
+import { createScenePages } from './createScenePages.js';
+import { loadScenes } from './scenes.js';
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+// One thing changes at a time: Chromium can drop a colour scheme change that coincides with a resize.
+const VARIANTS = [
+  { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
+  { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
+  { viewport: NARROW_VIEWPORT, colorScheme: 'dark' },
+  { viewport: NARROW_VIEWPORT, colorScheme: 'light' },
 ];
 const MAX_CAPTURE_COUNT = 8;
 
@@ -23,34 +28,33 @@ async function writeStableScreenshot(page, path) {
   }
 }
 
-async function writeScene(browser, scene) {
-  const page = await createDevice(browser);
-  page.on('pageerror', error => console.error(`${scene.name}: ${error.stack}`));
+async function writeScene(scenePages, scene) {
   try {
-    await openScene(page, scene);
-    for (const viewport of VIEWPORTS) {
+    const page = await scenePages.open(scene);
+    for (const { viewport, colorScheme } of VARIANTS) {
       await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark']) {
-        await page.emulateMedia({ colorScheme });
-        await writeStableScreenshot(
-          page,
-          `build/screenshots/${scene.name}.${colorScheme}.${viewport.width}.png`,
-        );
-      }
+      await page.emulateMedia({ colorScheme });
+      await writeStableScreenshot(
+        page,
+        `build/screenshots/${scene.name}.${colorScheme}.${viewport.width}.png`,
+      );
     }
+    await page.setViewportSize(REGULAR_VIEWPORT);
     console.log(scene.name);
   } catch (error) {
-    await page.screenshot({ path: `build/screenshots/${scene.name}.failed.png` });
+    await scenePages.getPage().screenshot({ path: `build/screenshots/${scene.name}.failed.png` });
     console.error(`${scene.name} failed: ${error.message}`);
     process.exitCode = 1;
+    await scenePages.close();
   }
-  await closeDevice(page);
 }
 
 await seedDemoStudio();
 const browser = await chromium.launch({ executablePath: findChromium() });
+const scenePages = createScenePages(browser, error => console.error(error.stack));
 const namePattern = new RegExp(process.argv[2] ?? '');
 for (const scene of (await loadScenes()).filter(({ name }) => namePattern.test(name))) {
-  await writeScene(browser, scene);
+  await writeScene(scenePages, scene);
 }
+await scenePages.close();
 await browser.close();

@@ -24,7 +24,13 @@ async function lockApp(page) {
 export const scenes = [
   { name: 'profile', path: '/profile', readyText: 'Lantern Post' },
   { name: 'security', path: '/security', user: createAdminWithInvites, readyText: 'This phone' },
-  { name: 'locked', path: '/security', prepare: lockApp, readyText: 'Sign in by email instead' },
+  {
+    name: 'locked',
+    path: '/security',
+    prepare: lockApp,
+    changesDevice: true,
+    readyText: 'Sign in by email instead',
+  },
   { name: 'members', path: '/members', readyText: 'Tara Bose' },
   {
     name: 'member',

@@ -42,6 +42,7 @@ export const scenes = [
   },
   {
     name: 'photo-denied',
+    changesDevice: true,
     path: '/support/new',
     prepare: async page => {
       await denyPhotoAccess(page);
