@@ -69,7 +69,14 @@ export const TabScreen = ({ title, overline, actions, children }) => {
             {overline}
           </Text>
         )}
-        <Text variant="display" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="display"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
       </View>

@@ -79,7 +79,7 @@ test('a removed member’s task can be reassigned', async ({ studio, project, ar
   await studio.writeDocument('members', { id: arun.uid, status: 'removed' });
   const page = await openDevice(studio.admin, '/tasks');
 
-  await page.getByRole('radio', { name: 'Team by person' }).click();
+  await page.getByRole('radio', { name: 'Team' }).click();
   await tapButton(page, /Former member/);
   await tapButton(page, /^Conform reel 1/);
   await tapButton(page, 'Reassign');

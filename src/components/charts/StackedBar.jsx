@@ -6,7 +6,9 @@ import { Text } from '../Text';
 export const StackedBar = ({ segments }) => {
   const colors = useColors();
   const visibleSegments = segments.filter(segment => segment.value > 0);
-  const getFill = tone => ({ backgroundColor: colors[`on-${tone}`] });
+  const getFill = tone => ({
+    backgroundColor: colors[tone === 'neutral' ? 'border' : `on-${tone}`],
+  });
   return (
     <View className="gap-2.5">
       <View aria-hidden className="h-2 flex-row gap-0.5">

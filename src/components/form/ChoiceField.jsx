@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { toggleItem } from '../../utils/arrays';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { Chip } from '../Chip';
 import { Field } from './Field';
 

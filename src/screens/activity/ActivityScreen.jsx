@@ -1,21 +1,14 @@
 import { useSelector } from 'react-redux';
 import { joinParts } from '@postreel/functions/domain/format';
 import { List } from '../../components/List';
-import { Notice } from '../../components/Notice';
+import { PagingFooter } from '../../components/PagingFooter';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useActivity } from '../../store/activity/useActivity';
 import { selectProject } from '../../store/projects/selectors';
 import { useCoreStatus } from '../../store/sync/useSubscription';
 import { ActivityRow } from './ActivityRow';
-
-const FOOTERS = {
-  loading: <Skeleton rowCount={1} />,
-  offline: <Notice icon="cloud-off" tone="neutral" message="Connect to see earlier changes." />,
-  failed: <Placeholder status="failed" />,
-};
 
 export const ActivityScreen = ({ route }) => {
   const { projectId } = route.params;
@@ -34,7 +27,7 @@ export const ActivityScreen = ({ route }) => {
         tabIndex={0}
         renderItem={({ item }) => <ActivityRow record={item.record} date={item.date} />}
         onEndReached={loadOlderRows}
-        footer={FOOTERS[status]}
+        footer={<PagingFooter status={status} offlineMessage="Connect to see earlier changes." />}
         placeholder={
           <Placeholder
             status={status}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatDate, joinParts } from '@postreel/functions/domain/format';
+import { formatDate } from '@postreel/functions/domain/format';
 import { formatInviteMessage } from '@postreel/functions/domain/members/formatInviteMessage';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -43,8 +43,10 @@ export const InviteCard = ({ invite: { code, email, access, expiresAt }, onRevok
         <Text variant="caption" numberOfLines={1}>
           {describeAccess(access)}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinParts(email, `Expires ${formatDate(getLocalDate(expiresAt), today)}`)}
+        <Text variant="caption" color="muted" numberOfLines={3}>
+          {[email, `Expires ${formatDate(getLocalDate(expiresAt), today)}`]
+            .filter(Boolean)
+            .join('\n')}
         </Text>
       </View>
       <IconButton

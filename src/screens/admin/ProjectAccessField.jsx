@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { formatCount } from '@postreel/functions/domain/format';
 import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { Chip } from '../../components/Chip';
@@ -10,7 +11,6 @@ import { PickerInput } from '../../components/form/PickerInput';
 import { ProjectCover } from '../../components/ProjectCover';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { selectProjects } from '../../store/projects/selectors';
-import { toggleItem } from '../../utils/arrays';
 
 const MAX_NAMED_PROJECT_COUNT = 3;
 

@@ -8,8 +8,8 @@ import { DATA_ASSET_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NumberField } from '../../components/form/NumberField';
-import { getLabelOptions, useProjectOptions } from '../../components/form/options';
-import { SelectField } from '../../components/form/SelectField';
+import { getLabelOptions } from '../../components/form/options';
+import { ProjectField } from '../../components/form/ProjectField';
 import { TextField } from '../../components/form/TextField';
 import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
@@ -30,7 +30,6 @@ const SizeField = () => {
 export const DataAssetFormScreen = ({ navigation, route: { params = {} } }) => {
   const dispatch = useDispatch();
   const store = useStore();
-  const projectOptions = useProjectOptions();
   const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
   const [assetId] = useState(() => params.assetId ?? createId());
   // Read once, so that the input stays if the drive is deleted while the form is open.
@@ -68,13 +67,13 @@ export const DataAssetFormScreen = ({ navigation, route: { params = {} } }) => {
       <TextField
         name="label"
         label="Label"
-        placeholder="HDD-014"
+        placeholder="e.g. HDD-014"
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {!asset && <SelectField name="projectId" label="Project" options={projectOptions} />}
+      {!asset && <ProjectField />}
       <SizeField />
-      <TextField name="location" label="Location" placeholder="Vault, shelf A1" />
+      <TextField name="location" label="Location" placeholder="e.g. Vault, shelf A1" />
       <ChoiceField
         name="status"
         label="Status"

@@ -84,7 +84,7 @@ export const DataCentreScreen = ({ navigation, route: { params } }) => {
       title="Data Centre"
       actions={
         canCoordinate && (
-          <IconButton icon="more-vert" label="More" onPress={() => setIsMenuOpen(true)} />
+          <IconButton icon="more-vert" label="More actions" onPress={() => setIsMenuOpen(true)} />
         )
       }
     >

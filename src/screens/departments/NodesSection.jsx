@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 import { ChipRow } from '../../components/ChipRow';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ActionSheet } from '../../components/sheets/ActionSheet';
-import { splitIntoChunks } from '../../utils/arrays';
 import { getShortLabel } from './nodeLabels';
 import { ProgressGrid } from './ProgressGrid';
 

@@ -11,7 +11,7 @@ import { getShortLabel } from './nodeLabels';
 import { useCanSetPercent } from './useCanSetPercent';
 
 const HORIZONTAL_PADDING = 54;
-const CUT_COLUMN_SHARE = 0.75;
+const CUT_COLUMN_SHARE = 0.65;
 const SHORT_TEXT_LENGTH = 7;
 
 /** Columns share the spare width. Where they do not fit, a cut one shows that the grid scrolls. */

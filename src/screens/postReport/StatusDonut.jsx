@@ -17,7 +17,7 @@ export const StatusDonut = ({ title, counts, onOpen, onOpenOverdue }) => {
     count,
     color: tone === 'neutral' ? colors.border : colors[`on-${tone}`],
   }));
-  const action = { label: 'Open', accessibilityLabel: `Open ${title}`, onPress: onOpen };
+  const action = { label: 'See all', accessibilityLabel: `Open ${title}`, onPress: onOpen };
   return (
     <BlockCard title={title} action={action}>
       <View className="flex-row items-center gap-3">

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
@@ -14,7 +15,6 @@ import { getErrorMessage } from '../../store/errors';
 import { selectIsAppLockEnabled, setAppLockEnabled } from '../../store/session/appLock';
 import { selectDocuments } from '../../store/sync/selectors';
 import { useSubscription } from '../../store/sync/useSubscription';
-import { sortBy } from '../../utils/arrays';
 import { DeviceRow } from './DeviceRow';
 import { useAccountActions } from './useAccountActions';
 

@@ -19,6 +19,7 @@ import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectProjectSummary } from '../../store/projects/listSelectors';
 import { PROJECT_STATUS_TONES } from '../../theme/tones';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 /** The delivery date, or the accepted deliveries when the pill already shows that date. */
 function formatDeliveryLine(project, { highlight, acceptedCount, deliveryCount }, today) {
@@ -31,6 +32,7 @@ function formatDeliveryLine(project, { highlight, acceptedCount, deliveryCount }
 
 export const ProjectCard = ({ project }) => {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const today = useSelector(selectToday);
   const summary = useSelector(state => selectProjectSummary(state, project.id));
   const { percent, highlight, episodeCount } = summary;
@@ -43,7 +45,7 @@ export const ProjectCard = ({ project }) => {
       className="flex-row gap-3 p-3"
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
-      <ProjectCover project={project} size="large" />
+      <ProjectCover project={project} size={isNarrow ? 'small' : 'large'} />
       <View className="flex-1 justify-between gap-1">
         <View>
           <View className="flex-row items-center gap-2">

@@ -5,14 +5,9 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { TextField } from '../../components/form/TextField';
-import { KIND_ICONS } from '../../components/ProjectCover';
 import { DepartmentsField } from '../departments/DepartmentsField';
 
-const KIND_OPTIONS = PROJECT_KINDS.map(kind => ({
-  value: kind,
-  label: kind,
-  icon: KIND_ICONS[kind],
-}));
+const KIND_OPTIONS = PROJECT_KINDS.map(kind => ({ value: kind, label: kind }));
 
 /** The fields of `projectFormSchema`. `children` go before the departments. */
 export const ProjectFields = ({ knownDepartments, onKindChange, children }) => {

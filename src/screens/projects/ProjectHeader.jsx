@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { countDaysBetween } from '@postreel/functions/domain/dates';
 import {
@@ -16,9 +16,7 @@ import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectProjectPercent } from '../../store/projects/selectors';
 import { PROJECT_STATUS_TONES } from '../../theme/tones';
-
-// On a narrower screen the name and the dates need the cover's width.
-const MIN_WIDTH_FOR_COVER = 360;
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
 function formatTimeLeft({ status, deliveryDate }, today) {
   if (status === 'delivered' || status === 'archived') {
@@ -36,12 +34,12 @@ function formatDateRange({ startDate, deliveryDate }, today) {
 }
 
 export const ProjectHeader = ({ project }) => {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const today = useSelector(selectToday);
   const percent = useSelector(state => selectProjectPercent(state, project.id));
   return (
     <View className="flex-row items-center gap-3 px-4 pb-2">
-      {width >= MIN_WIDTH_FOR_COVER && <SharedCover project={project} size="medium" />}
+      {!isNarrow && <SharedCover project={project} size="medium" />}
       <View className="flex-1 gap-1">
         <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {project.name}

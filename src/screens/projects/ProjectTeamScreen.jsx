@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { AddButton } from '../../components/AddButton';
 import { useMemberOptions } from '../../components/form/options';
 import { List } from '../../components/List';
@@ -14,7 +15,6 @@ import { selectCanManageProject } from '../../store/projects/nodeSelectors';
 import { selectProject } from '../../store/projects/selectors';
 import { useProjectRecords } from '../../store/projects/useProjectRecords';
 import { useCoreStatus } from '../../store/sync/useSubscription';
-import { toggleItem } from '../../utils/arrays';
 import { TeamMemberCard } from './TeamMemberCard';
 
 const AddPeopleSheet = ({ project, onClose }) => {

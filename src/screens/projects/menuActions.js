@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import {
-  hasReportAction,
-  hasSection,
-  REPORT_ACTIONS,
-} from '@postreel/functions/domain/permissions';
+import { hasSection } from '@postreel/functions/domain/permissions';
+import { canUseReports } from '@postreel/functions/domain/reports/access';
 import { useConfirm } from '../../components/sheets/SheetProvider';
 import { showToast } from '../../components/toasts';
 import { useMutation } from '../../components/useMutation';
@@ -23,8 +20,7 @@ export function useLinkActions(project) {
     buildLink('Team', 'group', 'ProjectTeam'),
     buildLink('Activity', 'history', 'Activity'),
     hasSection(member, 'post_report') && buildLink('Post Report', 'summarize', 'PostReport'),
-    REPORT_ACTIONS.some(action => hasReportAction(member, action)) &&
-      buildLink('Reports', 'ios-share', 'Reports'),
+    canUseReports(member) && buildLink('Reports', 'ios-share', 'Reports'),
   ];
 }
 

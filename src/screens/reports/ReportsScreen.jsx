@@ -2,13 +2,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getReportTypes } from '@postreel/functions/domain/reports/access';
 import { REPORT_TYPE_LABELS } from '@postreel/functions/domain/reports/schemas';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
+import { Tile, TileGrid } from '../../components/TileGrid';
 import { selectMember } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
 import { useReportHistory } from '../../store/reports/useReportHistory';
@@ -18,15 +16,13 @@ import { REPORT_TYPE_DETAILS } from './reportTypes';
 const TypeCard = ({ type, onPress }) => {
   const { icon, tone, description } = REPORT_TYPE_DETAILS[type];
   return (
-    <Card className="grow basis-[40%] gap-3 p-3.5" onPress={onPress}>
-      <IconTile icon={icon} tone={tone} />
-      <View>
-        <Text variant="heading">{REPORT_TYPE_LABELS[type]}</Text>
-        <Text variant="caption" color="muted">
-          {description}
-        </Text>
-      </View>
-    </Card>
+    <Tile
+      title={REPORT_TYPE_LABELS[type]}
+      subtitle={description}
+      icon={icon}
+      tone={tone}
+      onPress={onPress}
+    />
   );
 };
 
@@ -40,11 +36,11 @@ export const ReportsScreen = ({ navigation, route }) => {
 
   const header = (
     <View className="gap-2 pb-1">
-      <View className="flex-row flex-wrap gap-3">
+      <TileGrid>
         {getReportTypes(member).map(type => (
           <TypeCard key={type} type={type} onPress={() => openForm(type)} />
         ))}
-      </View>
+      </TileGrid>
       <SectionHeader title="History" />
     </View>
   );

@@ -19,7 +19,7 @@ export const REPORT_TYPE_DETAILS = {
   },
   post_report: {
     icon: 'summarize',
-    tone: 'warning',
+    tone: 'danger',
     description: 'The studio’s own summary',
     periodHint: 'Hours are counted between these dates. Everything else is as of today.',
   },

@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Pill } from '../../components/Pill';
-import { ProjectCover } from '../../components/ProjectCover';
+import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -66,14 +66,7 @@ const BookingDetails = ({ booking, navigation }) => {
           {uid && (
             <Row title={personName} subtitle="Person" leading={<Avatar uid={uid} size={36} />} />
           )}
-          {project && (
-            <Row
-              title={project.name}
-              subtitle="Project"
-              leading={<ProjectCover project={project} />}
-              onPress={() => navigation.navigate('Project', { projectId })}
-            />
-          )}
+          {project && <ProjectLinkRow projectId={projectId} />}
         </RowGroup>
         <Text variant="caption" color="muted">{`Booked by ${creatorName}`}</Text>
         {canCoordinate && project?.status !== 'archived' && (

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { HOUR_MS, MINUTE_MS } from '@postreel/functions/domain/dates';
 import { formatMinutes } from '@postreel/functions/domain/format';
 import { listFreeIntervals } from '@postreel/functions/domain/schedules/intervals';
@@ -7,7 +8,6 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/Text';
 import { selectCanCoordinate } from '../../store/members/selectors';
-import { sortBy } from '../../utils/arrays';
 import { BookingRow } from './BookingRow';
 import { getTimesWithinDay } from './scheduleText';
 

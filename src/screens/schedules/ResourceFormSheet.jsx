@@ -31,7 +31,7 @@ export const ResourceFormSheet = ({ resource, onClose }) => {
       submitLabel="Save room"
       onClose={onClose}
     >
-      <TextField name="name" label="Name" placeholder="Suite 2" autoCapitalize="words" />
+      <TextField name="name" label="Name" placeholder="e.g. Suite 2" autoCapitalize="words" />
       <TextField name="description" label="Description" isOptional />
     </FormSheet>
   );

@@ -5,11 +5,8 @@ import { NO_PROJECT } from '@postreel/functions/domain/permissions';
 import { BOOKING_KIND_LABELS } from '@postreel/functions/domain/schedules/schemas';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldRow } from '../../components/form/FieldRow';
-import {
-  getLabelOptions,
-  useMemberOptions,
-  useProjectOptions,
-} from '../../components/form/options';
+import { getLabelOptions, useMemberOptions } from '../../components/form/options';
+import { ProjectField } from '../../components/form/ProjectField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
@@ -30,7 +27,6 @@ export const SubjectFields = ({ isNew }) => {
   const { setValue } = useFormContext();
   const [kind, projectId, uid] = useWatch({ name: ['kind', 'projectId', 'uid'] });
   const isSession = kind === 'session';
-  const projectOptions = useProjectOptions();
   const teamUids = useSelector(state => selectProject(state, projectId)?.memberIds);
   const personOptions = useMemberOptions().filter(
     ({ value }) =>
@@ -52,9 +48,7 @@ export const SubjectFields = ({ isNew }) => {
           onChange={nextKind => setValue('isAllDay', nextKind === 'leave')}
         />
       )}
-      {isNew && isSession && (
-        <SelectField name="projectId" label="Project" options={projectOptions} />
-      )}
+      {isNew && isSession && <ProjectField />}
       {kind !== 'leave' && roomOptions.length === 0 && (
         <Notice
           icon="meeting-room"
@@ -78,7 +72,12 @@ export const SubjectFields = ({ isNew }) => {
           isOptional={kind !== 'leave'}
         />
       </FieldRow>
-      <TextField name="title" label="Title" placeholder={TITLE_EXAMPLES[kind]} isOptional />
+      <TextField
+        name="title"
+        label="Title"
+        placeholder={`e.g. ${TITLE_EXAMPLES[kind]}`}
+        isOptional
+      />
     </>
   );
 };

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
 import { selectMember } from '../../store/members/selectors';
-import { selectRecentProjects } from '../../store/projects/selectors';
+import { selectActiveProjectIds, selectRecentProjects } from '../../store/projects/selectors';
 import { searchActions } from '../../store/search/actions';
 import { useSearchIndex } from '../../store/search/useSearchIndex';
 import { useCoreStatus } from '../../store/sync/useSubscription';
@@ -17,7 +17,10 @@ export const SearchResults = memo(({ query, onClear }) => {
   const member = useSelector(selectMember);
   const recentProjects = useSelector(selectRecentProjects);
   const { searchIndex, progress } = useSearchIndex();
-  const actions = searchActions(query, member);
+  const hasProjects = useSelector(state => selectActiveProjectIds(state).length > 0);
+  const actions = searchActions(query, member).filter(
+    action => hasProjects || !action.needsProject,
+  );
   const [projects, ...otherSections] =
     query === ''
       ? [{ collection: 'projects', title: 'Recent projects', entries: recentProjects }]

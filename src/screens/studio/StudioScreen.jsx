@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { hasSection, isAdmin, SECTIONS } from '@postreel/functions/domain/permissions';
 import { canUseReports } from '@postreel/functions/domain/reports/access';
 import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { TileGrid } from '../../components/TileGrid';
 import { selectMember } from '../../store/members/selectors';
 import { ReportsTile, SECTION_TILES } from './sectionTiles';
 import { StudioTile } from './StudioTile';
@@ -24,7 +24,7 @@ export const StudioScreen = () => {
             message="Your admin decides which studio sections you can open. Ask them if you need one."
           />
         ) : (
-          <View className="-m-1.5 flex-row flex-wrap">
+          <TileGrid>
             {sections.map(section => {
               const SectionTile = SECTION_TILES[section];
               return <SectionTile key={section} />;
@@ -39,7 +39,7 @@ export const StudioScreen = () => {
                 routeName="News"
               />
             )}
-          </View>
+          </TileGrid>
         )}
       </ScrollContent>
     </TabScreen>

@@ -1,26 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
+import { Tile } from '../../components/TileGrid';
 
-export const StudioTile = ({ title, subtitle, icon, tone, routeName }) => {
+export const StudioTile = ({ routeName, ...props }) => {
   const navigation = useNavigation();
-  return (
-    <View className="w-1/2 p-1.5">
-      <Card
-        label={`${title}, ${subtitle}`}
-        onPress={() => navigation.navigate(routeName)}
-        className="min-h-[124px] grow gap-5 p-3.5"
-      >
-        <IconTile icon={icon} tone={tone} />
-        <View>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        </View>
-      </Card>
-    </View>
-  );
+  return <Tile {...props} onPress={() => navigation.navigate(routeName)} />;
 };

@@ -51,11 +51,11 @@ export const TaskCard = memo(({ task, isInProject }) => {
         <Text variant="strong" color={isOpen ? 'text' : 'muted'} numberOfLines={2}>
           {task.title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {subtitle}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-1.5 pt-1.5">
-          <TaskPills task={task} />
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 pt-0.5">
+          <Text variant="caption" color="muted" numberOfLines={1} className="max-w-full pr-0.5">
+            {subtitle}
+          </Text>
+          <TaskPills task={task} isInList />
         </View>
       </Touchable>
       {isOpen && canSetStatus && (

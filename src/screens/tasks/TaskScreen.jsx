@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatDayHeading, joinParts } from '@postreel/functions/domain/format';
+import { formatDayHeading } from '@postreel/functions/domain/format';
 import { TASK_PRIORITY_LABELS } from '@postreel/functions/domain/tasks/schemas';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
-import { ProjectCover } from '../../components/ProjectCover';
+import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -18,7 +18,7 @@ import { selectToday } from '../../store/clock/clockSlice';
 import { selectCanCoordinate } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
 import { selectDocument } from '../../store/sync/selectors';
-import { selectCanSetTaskStatus, selectTaskNode } from '../../store/tasks/selectors';
+import { selectCanSetTaskStatus } from '../../store/tasks/selectors';
 import { AssigneeRow } from './AssigneeRow';
 import { TaskPills } from './TaskPills';
 import { TaskSourceRow } from './TaskSourceRow';
@@ -40,7 +40,6 @@ export const TaskScreen = ({ navigation, route }) => {
   const today = useSelector(selectToday);
   const project = useSelector(state => selectProject(state, projectId));
   const task = useSelector(state => selectDocument(state, 'tasks', taskId, projectId));
-  const node = useSelector(state => task && selectTaskNode(state, task));
   const canSetStatus = useSelector(state => task && selectCanSetTaskStatus(state, task));
   const canManage = useSelector(selectCanCoordinate) && canSetStatus;
   if (!project || !task) {
@@ -86,12 +85,7 @@ export const TaskScreen = ({ navigation, route }) => {
           />
         </RowGroup>
         <RowGroup>
-          <Row
-            title={project.name}
-            subtitle={joinParts(project.kind, node?.title)}
-            leading={<ProjectCover project={project} />}
-            onPress={() => navigation.navigate('Project', { projectId, nodeId: node?.id })}
-          />
+          <ProjectLinkRow projectId={projectId} nodeId={task.nodeId} />
           {task.source && <TaskSourceRow task={task} />}
         </RowGroup>
       </ScrollContent>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ChipRow } from '../../components/ChipRow';
+import { getLabelOptions } from '../../components/form/options';
 import { TabScreen } from '../../components/Screen';
 import { selectCanCoordinate } from '../../store/members/selectors';
 import { useCoreStatus } from '../../store/sync/useSubscription';
@@ -9,31 +10,22 @@ import { AddTaskButton } from './AddTaskButton';
 import { TaskList } from './TaskList';
 import { WorkloadList } from './WorkloadList';
 
-const OWN_VIEWS = [
-  { value: 'open', label: 'Assigned to me' },
-  { value: 'done', label: 'Done' },
-];
-
-const TEAM_VIEWS = [
-  { value: 'assigneeUid', label: 'Team by person' },
-  { value: 'projectId', label: 'Team by project' },
-];
+const VIEWS = getLabelOptions({ open: 'Assigned to me', team: 'Team', done: 'Done' });
 
 export const TasksScreen = () => {
   const status = useCoreStatus('tasks');
   const tasks = useSelector(selectMyTasks);
   const canCoordinate = useSelector(selectCanCoordinate);
   const [selectedView, setSelectedView] = useState('open');
-  const views = canCoordinate ? [...OWN_VIEWS, ...TEAM_VIEWS] : OWN_VIEWS;
-  const view = views.find(({ value }) => value === selectedView) ?? views[0];
-
+  const views = VIEWS.filter(({ value }) => canCoordinate || value !== 'team');
+  const { value: view } = views.find(({ value }) => value === selectedView) ?? views[0];
   return (
     <TabScreen title="Tasks">
-      <ChipRow label="View" options={views} value={view.value} onChange={setSelectedView} />
-      {TEAM_VIEWS.includes(view) ? (
-        <WorkloadList field={view.value} status={status} />
+      <ChipRow label="View" options={views} value={view} onChange={setSelectedView} />
+      {view === 'team' ? (
+        <WorkloadList status={status} />
       ) : (
-        <TaskList tasks={tasks} filter={view.value} status={status} />
+        <TaskList tasks={tasks} filter={view} status={status} />
       )}
       <AddTaskButton />
     </TabScreen>

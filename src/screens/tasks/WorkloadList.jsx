@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { formatCount, joinParts } from '@postreel/functions/domain/format';
+import { FORMER_MEMBER_NAME } from '@postreel/functions/domain/labels';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { List } from '../../components/List';
@@ -8,7 +10,8 @@ import { Pill } from '../../components/Pill';
 import { Placeholder } from '../../components/Placeholder';
 import { ProjectCover } from '../../components/ProjectCover';
 import { Row } from '../../components/Row';
-import { FORMER_MEMBER_NAME, selectMemberName } from '../../store/members/selectors';
+import { SectionHeader } from '../../components/SectionHeader';
+import { selectMemberName } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
 import { selectWorkloads } from '../../store/tasks/selectors';
 
@@ -53,14 +56,26 @@ const ProjectWorkload = ({ workload }) => {
   );
 };
 
-/** The team's open tasks, counted by `field`: `assigneeUid` or `projectId`. */
-export const WorkloadList = ({ field, status }) => {
+const GROUPINGS = {
+  assigneeUid: { title: 'By person', Workload: MemberWorkload },
+  projectId: { title: 'By project', Workload: ProjectWorkload },
+};
+
+/** The team's open tasks, counted by person or by project. */
+export const WorkloadList = ({ status }) => {
+  const [field, setField] = useState('assigneeUid');
   const workloads = useSelector(state => selectWorkloads(state, field));
-  const Workload = field === 'projectId' ? ProjectWorkload : MemberWorkload;
+  const { title, Workload } = GROUPINGS[field];
+  const otherField = field === 'projectId' ? 'assigneeUid' : 'projectId';
+  const switchAction = {
+    label: `Show ${GROUPINGS[otherField].title.toLowerCase()}`,
+    onPress: () => setField(otherField),
+  };
   return (
     <List
       key={field}
       items={workloads}
+      header={workloads.length > 0 && <SectionHeader title={title} action={switchAction} />}
       renderItem={({ item }) => <Workload workload={item} />}
       placeholder={
         <Placeholder

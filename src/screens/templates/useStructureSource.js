@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { Refusal } from '@postreel/functions/domain/Refusal';
 import { selectStructureSource } from '../../store/projects/progressSelectors';
 import { useProjectRecords } from '../../store/projects/useProjectRecords';
-import { toggleItem } from '../../utils/arrays';
 
 const COLLECTIONS = ['nodes', 'deliveries', 'checklistItems', 'departmentProgress'];
 

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import { formatDayHeading, formatMinutes } from '@postreel/functions/domain/format';
 import { sumMinutes } from '@postreel/functions/domain/workHours/totals';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { getEntrySortKey } from '../../store/workHours/selectors';
-import { groupBy, sortBy } from '../../utils/arrays';
 import { EntryCard } from './EntryCard';
 
 function buildItems(entries) {

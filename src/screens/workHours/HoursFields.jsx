@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 import { formatMinutes } from '@postreel/functions/domain/format';
 import { parseDuration } from '@postreel/functions/domain/workHours/parseDuration';
 import { DateField } from '../../components/form/DateField';
-import { useMemberOptions, useProjectOptions } from '../../components/form/options';
+import { useMemberOptions } from '../../components/form/options';
+import { ProjectField } from '../../components/form/ProjectField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { selectHoursProjectName } from '../../store/workHours/selectors';
@@ -16,7 +17,6 @@ function getTimeHint(text) {
 
 export const HoursFields = ({ hasPersonField }) => {
   const memberOptions = useMemberOptions();
-  const projectOptions = useProjectOptions();
   const [projectId, minutesText] = useWatch({ name: ['projectId', 'minutes'] });
   // An entry's own project may be archived or hidden, and so missing from the options.
   const projectPlaceholder = useSelector(state =>
@@ -25,12 +25,7 @@ export const HoursFields = ({ hasPersonField }) => {
   return (
     <>
       {hasPersonField && <SelectField name="uid" label="Person" options={memberOptions} />}
-      <SelectField
-        name="projectId"
-        label="Project"
-        options={projectOptions}
-        placeholder={projectPlaceholder}
-      />
+      <ProjectField placeholder={projectPlaceholder} />
       <TextField
         name="minutes"
         label="Time"

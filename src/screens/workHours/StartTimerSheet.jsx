@@ -2,8 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { createId } from '@postreel/functions/domain/ids';
 import { timerFieldsSchema } from '@postreel/functions/domain/workHours/schemas';
 import { FormSheet } from '../../components/form/FormSheet';
-import { useProjectOptions } from '../../components/form/options';
-import { SelectField } from '../../components/form/SelectField';
+import { ProjectField } from '../../components/form/ProjectField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { submitMutation } from '../../store/sync/thunks';
@@ -11,7 +10,6 @@ import { selectDefaultProjectId } from '../../store/workHours/selectors';
 
 export const StartTimerSheet = ({ onClose }) => {
   const dispatch = useDispatch();
-  const projectOptions = useProjectOptions();
   const form = useValidatedForm({
     schema: timerFieldsSchema,
     defaultValues: { projectId: useSelector(selectDefaultProjectId), note: '' },
@@ -22,7 +20,7 @@ export const StartTimerSheet = ({ onClose }) => {
   });
   return (
     <FormSheet form={form} title="Start a timer" submitLabel="Start" onClose={onClose}>
-      <SelectField name="projectId" label="Project" options={projectOptions} />
+      <ProjectField />
       <TextField name="note" label="Note" placeholder="What are you working on?" isOptional />
     </FormSheet>
   );

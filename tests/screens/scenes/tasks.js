@@ -10,7 +10,7 @@ function selectView(name) {
 export const scenes = [
   { name: 'mine', path: '/tasks', readyText: 'Confirm the CBFC' },
   { name: 'done', path: '/tasks', prepare: selectView('Done'), readyText: 'Share the locked cut' },
-  { name: 'team', path: '/tasks', prepare: selectView('Team by person'), readyText: 'Arun Rao' },
+  { name: 'team', path: '/tasks', prepare: selectView('Team'), readyText: 'Arun Rao' },
   { name: 'project', path: '/projects/monsoon-tapes/tasks', readyText: 'Arun Rao' },
   { name: 'detail', path: TASK_PATH, readyText: 'Arun Rao' },
   {
