@@ -1,4 +1,5 @@
 import '../useEmulators.js';
+import { DAY_MS } from '../../functions/domain/dates.js';
 import { ensureAccount } from '../../functions/src/signIn/sessions.js';
 import { addProject, getRelativeDate } from '../studio/addProject.js';
 import { createStudio } from '../studio/createStudio.js';
@@ -20,50 +21,54 @@ async function addUsers(studio) {
   return users;
 }
 
-function buildDates(startDayCount, deliveryDayCount) {
-  return {
+/** Adds a project as if the admin had created it on its start date, so that Activity is in order. */
+function addDemoProject(studio, { startDayCount, deliveryDayCount, ...fields }) {
+  const occurredAt = Date.now() + startDayCount * DAY_MS;
+  const applyMutation = (name, payload) => studio.admin.applyMutation(name, payload, { occurredAt });
+  return addProject({ ...studio, admin: { ...studio.admin, applyMutation } }, {
+    ...fields,
     startDate: getRelativeDate(startDayCount),
     deliveryDate: getRelativeDate(deliveryDayCount),
-  };
+  });
 }
 
 // The ids are fixed, so that links to the demo projects survive a reset.
 async function addProjects(studio, { kabir, arun, nila, sameer, tara }) {
   return {
-    series: await addProject(studio, {
+    series: await addDemoProject(studio, {
       projectId: 'monsoon-tapes',
       name: 'Monsoon Tapes',
       kind: 'Series',
       client: 'Harbour Stream',
-      ...buildDates(-70, 39),
+      startDayCount: -70, deliveryDayCount: 39,
       departments: ['Edit', 'VFX', 'Grade', 'Sound', 'QC'],
       team: [kabir, arun, nila, sameer, tara],
     }),
-    film: await addProject(studio, {
+    film: await addDemoProject(studio, {
       projectId: 'kaveri-road',
       name: 'Kaveri Road',
       kind: 'Film',
       client: 'Red Earth Pictures',
-      ...buildDates(-120, 12),
+      startDayCount: -120, deliveryDayCount: 12,
       departments: ['Edit', 'Dubbing', 'VFX', 'DI', 'Sound', 'Mastering'],
       team: [kabir, arun, nila, tara],
     }),
-    tvc: await addProject(studio, {
+    tvc: await addDemoProject(studio, {
       projectId: 'chai-masti',
       name: 'Chai Masti',
       kind: 'TVC',
       client: 'Northlight Agency',
-      ...buildDates(-20, 1),
+      startDayCount: -20, deliveryDayCount: 1,
       departments: ['Offline', 'Grade', 'Online', 'Mix', 'Adaptations'],
       team: [kabir, arun, nila],
     }),
-    animation: await addProject(studio, {
+    animation: await addDemoProject(studio, {
       projectId: 'gilli-golu',
       name: 'Gilli & Golu',
       kind: 'Animation',
       client: 'Kite Kids',
       status: 'planning',
-      ...buildDates(-10, 262),
+      startDayCount: -10, deliveryDayCount: 262,
       departments: ['Storyboard', 'Animatic', 'Animation', 'Compositing', 'Sound'],
       team: [kabir, sameer, tara],
     }),

@@ -13,7 +13,7 @@ import { NextVersionSheet } from './NextVersionSheet';
 
 /** The buttons for the next status that the user may give `delivery`. */
 export const DeliveryActions = ({ delivery }) => {
-  const { id: deliveryId, projectId, status } = delivery;
+  const { id: deliveryId, projectId, status, version } = delivery;
   const navigation = useNavigation();
   const confirm = useConfirm();
   const mutate = useMutation();
@@ -24,7 +24,7 @@ export const DeliveryActions = ({ delivery }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const setStatus = nextStatus =>
-    mutate('setDeliveryStatus', { projectId, deliveryId, transition: { status: nextStatus } });
+    mutate('setDeliveryStatus', { projectId, deliveryId, version, transition: { status: nextStatus } });
 
   // Acceptance is final, and its button appears where a second tap on "Mark as sent" would land.
   const handleAccept = async () => {
@@ -62,7 +62,7 @@ export const DeliveryActions = ({ delivery }) => {
   return (
     <>
       <Button
-        label={status === 'accepted' ? 'Redeliver' : `Start v${delivery.version + 1}`}
+        label={status === 'accepted' ? 'Redeliver' : `Start v${version + 1}`}
         icon="replay"
         variant={status === 'accepted' ? 'secondary' : 'primary'}
         onPress={() => setIsSheetOpen(true)}

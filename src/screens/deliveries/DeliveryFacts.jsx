@@ -1,3 +1,4 @@
+import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -44,7 +45,7 @@ export const DeliveryFacts = ({ delivery }) => {
       <FactRow
         icon="event"
         tone={isOverdue(delivery, today) ? 'danger' : 'neutral'}
-        title={joinParts(formatDate(dueDate), dueTime)}
+        title={joinParts(formatDate(dueDate, today), dueTime)}
         subtitle={delivery.status === 'pending' ? formatDueDate(dueDate, today) : 'Due date'}
       />
       {sentAt && <FactRow icon="send" title={formatInstant(sentAt, today)} subtitle="Sent" />}
@@ -76,6 +77,7 @@ export const DeliveryFacts = ({ delivery }) => {
       )}
       {original && renderVersionRow(original, 'Earlier version')}
       {redelivery && renderVersionRow(redelivery, 'Redelivery')}
-    </RowGroup>
+<ProjectLinkRow projectId={projectId} nodeId={delivery.nodeId} tab="Deliveries" />
+</RowGroup>
   );
 };

@@ -5,7 +5,7 @@ import { NodeField } from '../../components/form/NodeField';
 import { useTeamOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { ProjectField } from './ProjectField';
+import { DeliveryProjectField } from './DeliveryProjectField';
 import { RecipientFields } from './RecipientFields';
 
 export const DeliveryFields = ({ hasProjectField = false }) => {
@@ -13,7 +13,7 @@ export const DeliveryFields = ({ hasProjectField = false }) => {
   const projectId = useWatch({ name: 'projectId' });
   return (
     <>
-      {hasProjectField && <ProjectField onChange={() => setValue('assigneeUid', null)} />}
+      {hasProjectField && <DeliveryProjectField onChange={() => setValue('assigneeUid', null)} />}
       <TextField name="title" label="Title" placeholder="e.g. IMF master" />
       <NodeField projectId={projectId} />
       <TextField name="format" label="Format" isOptional placeholder="e.g. ProRes 422 HQ" />

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/sheets/Sheet';
 import { FACET_LABELS, filterDeliveries, listFacetGroups } from '../../store/deliveries/facets';
-import { toggleItem } from '../../utils/arrays';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const MAX_CHIP_COUNT = 30;
 

@@ -9,7 +9,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
-import { toggleItem } from '../../utils/arrays';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const OtherValueSheet = ({ label, valueSchema, onAdd, onClose }) => {
   const isNumber = valueSchema instanceof z.ZodNumber;

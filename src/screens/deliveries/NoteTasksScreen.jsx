@@ -19,7 +19,7 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { selectTasksByNoteId } from '../../store/deliveries/selectors';
 import { useDelivery } from '../../store/deliveries/useDelivery';
 import { submitMutation } from '../../store/sync/thunks';
-import { toggleItem } from '../../utils/arrays';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const PRIORITY_OPTIONS = getLabelOptions(TASK_PRIORITY_LABELS);
 

@@ -42,8 +42,9 @@ const NotesPreview = () => {
 const RejectionForm = ({ delivery, navigation }) => {
   const dispatch = useDispatch();
   const [isEditing] = useState(delivery.status === 'rejected');
+  const [version] = useState(delivery.version);
   const previousNotes = isEditing ? delivery.qcNotes : [];
-  const key = { projectId: delivery.projectId, deliveryId: delivery.id };
+  const key = { projectId: delivery.projectId, deliveryId: delivery.id, version };
   const form = useValidatedForm({
     schema: formSchema,
     defaultValues: { reason: delivery.rejectionReason, qcNotes: formatQcNotes(previousNotes) },

@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/toasts';
-import { sortBy } from '../../utils/arrays';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { ColumnMapping } from './ColumnMapping';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportFooter } from './ImportFooter';

@@ -72,7 +72,7 @@ export const scenes = [
     path: SENT_PATH,
     prepare: async page => {
       await tapButton(page, 'Rejected');
-      await fillField(page, 'QC notes', '00:04:10:02 Line runs to 3 rows\n12:41 - பெயர் தவறு');
+      await fillField(page, 'QC notes', '00:04:10:02 Line runs to 3 rows\n12:41 - தலைப்பு தவறு');
     },
     readyText: '2 notes',
   },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
-import { splitIntoChunks } from '../../../utils/arrays';
+import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 
 export const MessagePhotos = ({ message: { photoKeys, entry } }) => {
   const navigation = useNavigation();

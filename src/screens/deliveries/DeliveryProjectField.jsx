@@ -1,11 +1,10 @@
+import { ProjectField } from '../../components/form/ProjectField';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
-import { useProjectOptions } from '../../components/form/options';
-import { SelectField } from '../../components/form/SelectField';
 import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
 
 /** Choosing a project replaces the previous one's defaults, and keeps what the user entered. */
-export const ProjectField = ({ onChange }) => {
+export const DeliveryProjectField = ({ onChange }) => {
   const store = useStore();
   const { getValues, setValue } = useFormContext();
   const previousProjectId = useWatch({ name: 'projectId' });
@@ -19,11 +18,6 @@ export const ProjectField = ({ onChange }) => {
   };
 
   return (
-    <SelectField
-      name="projectId"
-      label="Project"
-      options={useProjectOptions()}
-      onChange={handleChange}
-    />
+    <ProjectField onChange={handleChange} />
   );
 };
