@@ -21,8 +21,8 @@ const INDUSTRY = `(?:${Object.keys(INDUSTRY_LANGUAGES).join('|')})`;
 /** Release lists, dubbed versions, a remake's original and states say nothing about the industry. */
 const IRRELEVANT_PATTERN = new RegExp(
   [
+    `(?:dubbed|dubbing|released?|releasing|available) (?:in|into) ${LANGUAGE}(?: (?:and )?${LANGUAGE})*`,
     `${LANGUAGE}(?: (?:and |or )?${LANGUAGE})+`,
-    `(?:dubbed|dubbing|released?|releasing|available) (?:in|into) ${LANGUAGE}`,
     `${LANGUAGE} (?:dub\\w*|version|belt|market|rights|trailer|teaser|box office|collections?|net|states|nadu|audiences?|release)`,
     `(?<=(?:remake|adaptation) of (?:\\w+ ){0,3})${LANGUAGE}`,
   ].join('|'),

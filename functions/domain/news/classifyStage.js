@@ -3,6 +3,7 @@ import { EXCLUSION_RULES, MISLEADING_PHRASES } from './vocabulary/exclusions.js'
 import { MACROS } from './vocabulary/macros.js';
 import { REGIONAL_RULES } from './vocabulary/regionalPhrases.js';
 import { STAGE_RULES } from './vocabulary/stagePhrases.js';
+import { WEAK_RULES } from './vocabulary/weakPhrases.js';
 
 const MIN_SCORE = 1.9;
 const DESCRIPTION_FACTOR = 0.65;
@@ -38,7 +39,7 @@ function compileRules(rules, compile) {
 const MISLEADING_PATTERNS = MISLEADING_PHRASES.map(compilePhrase);
 const EXCLUSIONS = compileRules(EXCLUSION_RULES, compilePhrase);
 const RULES = [
-  ...compileRules([...COMPOUND_RULES, ...STAGE_RULES], compilePhrase),
+  ...compileRules([...COMPOUND_RULES, ...STAGE_RULES, ...WEAK_RULES], compilePhrase),
   ...compileRules(REGIONAL_RULES, phrase => new RegExp(phrase.normalize('NFKC'), 'g')),
 ];
 

@@ -8,7 +8,7 @@ const UNQUOTED_PATTERNS = [
     `^(${NAME}?) ?(?:[Mm]ovie [Rr]eview|[Rr]eview|[Bb]ox [Oo]ffice|[Tt]railer|[Tt]easer|OTT [Rr]elease)\\b`,
   ),
   new RegExp(
-    `\\b(?:titled|sets of|(?:shoot|shooting|filming|dubbing|schedule|wrap) (?:for|of)) (${NAME})(?![\\w’'])`,
+    `\\b(?:titled|sets of|(?:shoot|shooting|filming|dubbing|schedule|wrap) (?:for|of)) (?![\\w ]+[’']s)(${NAME})`,
   ),
 ];
 

@@ -9,7 +9,8 @@ export const MALAYALAM_NAMES = {
   stars: `Mohanlal, Lalettan, Mammootty, Mammookka, Fahadh, Tovino, Nivin, Kunchacko, Asif Ali, Suresh Gopi, Dileep, Jayasurya, Biju Menon, Basil Joseph,
     Unni Mukundan, Sreenivasan, Soubin, Suraj Venjaramoodu, Joju George, Shane Nigam, Naslen, Antony Varghese, Sreenath Bhasi, Indrajith, Arjun Ashokan,
     Sharaf U Dheen, Sharafudheen, Aju Varghese, Indrans, Mathew Thomas, Sunny Wayne, Roshan Mathew, Gokul Suresh, Lukman, Saiju Kurup, Manju Warrier,
-    Parvathy, Nazriya, Anaswara Rajan, Anna Ben, Nimisha Sajayan, Darshana Rajendran, Nikhila Vimal, Navya Nair, Rima Kallingal, Honey Rose, Prithviraj`,
+    Parvathy, Nazriya, Anaswara Rajan, Anna Ben, Nimisha Sajayan, Darshana Rajendran, Nikhila Vimal, Navya Nair, Rima Kallingal, Honey Rose, Prithviraj,
+    Rajisha Vijayan, Grace Antony, Vijayaraghavan, Vinay Forrt, Neeraj Madhav, Anoop Menon, Siju Wilson, Chemban Vinod, Sandeep Pradeep, Jagadish`,
   associates: `Dulquer, Jayaram, Vinayakan, Shine Tom Chacko, Kalyani Priyadarshan, Aishwarya Lekshmi, Aparna Balamurali, Mamitha Baiju, Urvashi, Shobana,
     Meera Jasmine, Mamta Mohandas, Sushin Shyam, Jakes Bejoy, Gopi Sundar, Kerala, Kochi, Thodupuzha`,
 };

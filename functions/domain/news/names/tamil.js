@@ -15,5 +15,6 @@ export const TAMIL_NAMES = {
     Aishwarya Rajesh, Priya Bhavani Shankar, Dushara Vijayan, Aditi Shankar, Andrea Jeremiah, Vani Bhojan`,
   associates: `Vijay, Vikram, Vishal, Arya, Shankar, Nelson, Bala, Siddharth, Atlee, Murugadoss, SJ Suryah, Arvind Swami, Sathyaraj, Samuthirakani,
     Prabhu Deva, Prabhudeva, Nayanthara, Trisha, Jyotika, Jyothika, Keerthy Suresh, Priyanka Mohan, Hansika, Varalaxmi, Khushbu, Simran, Anirudh,
-    Ilaiyaraaja, Ilayaraja, Yuvan Shankar Raja, Yuvan, GV Prakash, Santhosh Narayanan, Harris Jayaraj, Imman, Sai Abhyankkar, Sam CS, Sean Roldan`,
+    Ilaiyaraaja, Ilayaraja, Yuvan Shankar Raja, Yuvan, GV Prakash, Santhosh Narayanan, Harris Jayaraj, Imman, Sai Abhyankkar, Sam CS, Sean Roldan,
+    Amala Paul, Malavika Mohanan, Regina Cassandra, Shruti Haasan, Lokesh, Thala, Jai, Vimal, Bobby Simha, Bharathiraja, Cheran, Seenu Ramasamy`,
 };

@@ -14,5 +14,6 @@ export const TELUGU_NAMES = {
     Manchu, Mohan Babu, Satyadev, Priyadarshi, Suhas, Raj Tarun, Allu Sirish, Mokshagna, Brahmanandam, Anushka Shetty, Vaishnavi Chaitanya`,
   associates: `Samantha, Sreeleela, Rashmika, Krithi Shetty, Meenakshi Chaudhary, Bhagyashri Borse, Nidhhi Agerwal, Kajal Aggarwal, Lavanya Tripathi,
     Anasuya, Jagapathi Babu, Mahesh, Charan, Akhil, Bunny, Megastar, Thaman, Devi Sri Prasad, Keeravani, Keeravaani, Bheems, Mickey J Meyer,
-    Ram Gopal Varma, Sandeep Reddy Vanga, Annapurna Studios`,
+    Ram Gopal Varma, Sandeep Reddy Vanga, Annapurna Studios, Rana, Venky, Sai Pallavi, Anupama Parameswaran, Raashii Khanna, Raashi Khanna,
+    Nabha Natesh, Faria Abdullah, Payal Rajput, Ritu Varma, Neha Shetty, Mehreen, Pooja Hegde, Tamannaah, Rajasekhar, Rajendra Prasad`,
 };

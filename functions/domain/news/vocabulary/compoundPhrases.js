@@ -8,7 +8,7 @@ export const COMPOUND_RULES = [
     weight: 9,
     phrases: [
       '(?:delay|postpon|push|defer|miss)\\w* ~ (?:due to|owing to|because of|over|for|as|citing|amid) (?:~ )?POST',
-      'POST (?:~ )?(?:delay\\w*|pending|incomplete|unfinished|pushes|forces|not (?:yet )?(?:ready|complete\\w*|done))|(?:pending|unfinished|incomplete) POST',
+      '(?:delay|postpon)\\w* ~ POST|POST (?:~ )?(?:delay\\w*|pending|incomplete|unfinished|pushes|forces|not (?:yet )?(?:ready|complete\\w*|done))|(?:pending|unfinished|incomplete) POST',
       '(?:FINISH|BEGAN|resumes?|busy with) (?:(?:the|his|her|their|its|\\w+ language) )?(?:dubbing|post ?production|editing|re ?recording)',
     ],
   },
@@ -19,6 +19,7 @@ export const COMPOUND_RULES = [
       '(?:WILL|about to|yet to|aims? to|plans? to) (?:wrap(?:ped)?|completed?|finish(?:ed)?|concluded?)(?: up)?(?: ~)? (?:SHOOT|by|in|soon)|WILL wrap(?:ped)?',
       '(?:near(?:s|ing)?|close to|towards) (?:its |the )?(?:completion|wrap|finish line)|(?:almost|nearly) (?:complete\\w*|wrapped|done|over)',
       '(?:\\d+|sixty|seventy|eighty|ninety|fifty) (?:percent|per cent) (?:~ )?(?:SHOOT|complete\\w*|shot|done|over)|half ?way',
+      '(?:songs?|days?|scenes?|portions?) (?:\\w+ ){0,2}(?:left|remaining|to go)|FINISH (?:a )?\\d+ day (?:\\w+ )?shoot',
     ],
   },
   {
@@ -33,7 +34,7 @@ export const COMPOUND_RULES = [
     weight: 8,
     phrases: [
       '(?:FINISH|wrap (?:for|on|of)) (?:~ )?PART|PART (?:~ )?(?:FINISH|done|ends|over)',
-      'FINISH (?:his|her) (?:part|shoot|work|scenes|role)|wrap for (?:me|him|her)',
+      'FINISH (?:his|her) (?:part|work|scenes|role)|wrap for (?:me|him|her)|FINISH (?:the )?(?:shoot|shooting|filming) (?:in|at) (?!(?:just|a|only|record|\\d+) )\\w+',
       '(?:next|new|second|third|fourth|2nd|3rd|final|last|fresh|another|ongoing|current|latest) (?:\\w+ )?(?:schedule|leg)',
       '(?:resum|restart|recommenc)\\w+ (?:~ )?(?:SHOOT|work)|SHOOT (?:~ )?(?:resum|restart)\\w*|back on (?:the )?(?:sets?|floors?)',
       'WILL join (?:~ )?(?:sets?|SHOOT)',
@@ -46,8 +47,9 @@ export const COMPOUND_RULES = [
       '(?:WILL|before|ahead of|before it) (?:go(?:es|ing)?|hit(?:s|ting)?|head|move|be taken|take ~) (?:on |to |onto |on to )?(?:the )?(?:floors?|sets)',
       'go(?:es|ing)? (?:on|to) (?:the )?(?:floors?|sets) LATER|on (?:the )?floors LATER',
       'WILL BEGIN(?:ing)? (?:~ )?(?:SHOOT|rolling|work)|SHOOT (?:~ )?WILL (?:BEGIN|happen|take place)|WILL (?:start )?roll(?:ing)?(?! out)',
-      'SHOOT (?:begins|starts|commences|kicks off) (?:~ )?LATER|(?:begins?|starts?) SHOOT (?:~ )?LATER|(?:SHOOT|rolls?) LATER',
-      'first schedule (?:~ )?(?:WILL|planned|LATER)|WILL BEGIN (?:~ )?(?:LATER|first schedule)',
+      'SHOOT (?:begins|starts|commences|kicks off) THEN|(?:begins?|starts?) SHOOT THEN|(?:SHOOT|rolls?) LATER',
+      'first schedule (?:~ )?(?:WILL|planned|LATER)|WILL BEGIN (?!writing|streaming|promot)(?:THEN|first schedule)|WILL shoot for (?:\\w+ ){1,4}from',
+      '(?:shoot|shooting|filming) (?:is |gets )?(?:pushed|postponed|deferred|delayed)|(?:gears?|gearing|geared) up (?:~ )?(?:shoot|shooting|filming)',
       '(?:before|ahead of|from|until) (?:the )?(?:first shot|principal photography|cameras roll|SHOOT (?:begins|starts))|yet to (?:BEGIN|roll|go on floors)|start of ~ (?:pushed|delayed|postponed)',
       'pre ?production|pre ?prod|start date|SHOOT (?:start|dates?|plans?|timeline)',
     ],
@@ -64,8 +66,15 @@ export const COMPOUND_RULES = [
     stage: 'release',
     weight: 7,
     phrases: [
-      '(?:trailer|audio|music|song|teaser) (?:launch\\w*|release\\w*)|launch\\w* (?:~ )?(?:trailer|teaser|song)|pre ?release',
+      '(?:trailer|audio|music|song) (?:launch\\w*|release\\w*)|launch\\w* (?:~ )?(?:trailer|song)|pre ?release',
       'FINISH (?:~ )?(?:censor\\w*|\\d+ days (?:in|at)|theatrical run|run)',
+    ],
+  },
+  {
+    stage: 'release',
+    weight: 4.4,
+    phrases: [
+      'announc\\w+ (?:~ )?release(?: date)?(?: (?:of|for) ~ FILM)?|release date (?:~ )?announced|launch\\w* (?:~ )?teaser|teaser launch\\w*',
     ],
   },
 ];

@@ -7,6 +7,11 @@ export const MISLEADING_PHRASES = [
   'releas\\w+ (?:from (?:jail|prison|hospital)|on bail|(?:a |an |official )*statement)|press release|review (?:petition|meeting)',
   'announc\\w+ ~ (?:pregnancy|engagement|wedding|divorce|separation|retirement|birth|break|party|winners|nominations|tour)',
   '(?:dubbed|titled) (?:as )?the|casting couch|casting director|sets (?:the )?(?:internet|stage|screen) \\w+|signs of',
+  '(?:ahead of|before|behind|as per|on) schedule(?! wrap)',
+  // Clauses about a star's other films.
+  'who (?:is|was|has|had|recently|just|will) (?:\\w+ ){0,2}(?:busy (?:with )?(?:the )?)?(?:shoot\\w*|filming|FINISH(?: (?:the )?(?:shoot\\w*|filming))?|awaiting the release|gearing up for the release)',
+  'after (?:wrapping(?: up)?|completing|finishing)(?: (?:the )?(?:shoot\\w*|filming))?|(?:after|post|following) (?:the )?(?:\\w+ )?(?:box office )?(?:success|release|failure|debacle)|box office (?:success|hit|failure)',
+  'hollywood (?:stunt|action|vfx|technicians?|level|style|cinematographer|composer)|(?:visual|technical|cinematic) marvel|dubbing (?:film|rights|artiste?)s?',
   'pooja (?:hegde|bhatt|bedi|entertainment|kumar|sawant|gandhi|batra)|(?:jewellery|bridal|car|fashion|watch) collections?',
   '(?:not|never) (?:been |being )?(?:shelved|stalled|dropped|scrapped|cancelled|called off)|(?:denies|dismisses|rubbishes|quashes) ~ (?:shelv\\w+|stalled)|no reshoots?',
 ];
@@ -21,24 +26,27 @@ export const EXCLUSION_RULES = [
       'throwback|flashback friday|did you know|on this day|\\d+ years (?:of|ago)|(?:clocks|completes|turns|marks|celebrates) \\d+ years|down memory lane|(?:death|birth) anniversary|(?:first|original) choice',
       'bigg boss|khatron ke khiladi|indian idol|kaun banega|kbc|koffee with karan|kapil sharma show|kapil show|splitsvilla|roadies|shark tank|laughter chefs|nach baliye|jhalak|anupamaa?|yeh rishta|taarak mehta|tmkoc|kumkum bhagya|kundali bhagya|ghum hai|naagin|kyunki saas|written update|trp',
       '(?:tv|television|reality|talk|chat|game) (?:show|serial|series)s?|daily soap|serials?(?! killer)|k ?drama|k ?pop|bts (?:member|army|jungkook|jin|v)|blackpink|anime|manga',
-      'passes away|passed away|dies|no more at|funeral|last rites|obituary|prayer meet',
+      'passes away|passed away|dies at|no more at|funeral|last rites|obituary|prayer meet',
     ],
   },
   {
     weight: 7,
     phrases: [
       'hollywood|marvel|mcu|dc studios|dcu|pixar|warner bros|hbo|korean|avengers|spider ?man|batman|superman|star wars|james bond|jurassic|deadpool|harry potter|game of thrones|stranger things|squid game|mission impossible|avatar (?:\\d|fire|the way)|fast (?:and )?furious',
-      'tom (?:cruise|holland|hanks|hardy)|christopher nolan|james (?:cameron|gunn)|dicaprio|brad pitt|dwayne johnson|robert (?:downey|pattinson)|zendaya|chalamet|spielberg|scorsese|tarantino|ryan (?:reynolds|gosling)|johnny depp|margot robbie|taylor swift|keanu|angelina jolie|chris (?:hemsworth|evans|pratt)|anne hathaway|will smith|scarlett johansson|sydney sweeney|vin diesel',
-      'recalls|recalled|reminisces|looks back|revisits|was (?:offered|supposed to|rejected)|turned down|(?<=^ )when',
+      'tom (?:cruise|holland|hanks|hardy)|christopher nolan|james (?:cameron|gunn)|dicaprio|brad pitt|dwayne johnson|robert (?:downey|pattinson)|zendaya|chalamet|spielberg|scorsese|tarantino|ryan (?:reynolds|gosling)|johnny depp|margot robbie|taylor swift|keanu|angelina jolie|chris (?:hemsworth|evans|pratt)|anne hathaway|will smith|nolan|matt damon|ben affleck|hugh jackman|henry cavill|emma (?:stone|watson)|jennifer (?:lawrence|aniston|lopez)|jackie chan|pedro pascal|jenna ortega|scarlett johansson|sydney sweeney|vin diesel',
+      'recalls|recalled|reminisces|looks back|revisits|was (?:offered|supposed to|rejected)|turned down|(?<=^ )when(?! (?:will|is|and|does|can))|(?:reveals?|revealed|says) (?:~ )?(?:he|she) (?:was|had|once|used to)|19\\d\\d (?:FILM|hit|classic)',
+      '(?:\\d+|five|six|seven|ten|new|latest|friday) (?:\\w+ ){0,2}releases (?:~ )?(?:this week|weekend|to watch)|this (?:actor|actress|superstar) (?:was|once|who)|(?<=^ )meet (?:the )?(?:actor|actress|star)',
     ],
   },
+  { weight: 5.5, phrases: ['season \\d+|web (?:series|show)|docu ?series'] },
   {
     weight: 3,
     phrases: [
       'wedding|married|marriage|divorce|dating|girlfriend|boyfriend|pregnan\\w+|baby|engagement|honeymoon|break ?up|affair',
       'airport|outfit|saree|lehenga|gown|bikini|stuns|red carpet|vacation|net worth|apartment|paparazzi|paps|trolls?|trolled|fitness|diet',
       'arrested|bail|fir|police|defamation|elections?|polls|politic\\w+|concert|music video|awards?',
-      'season \\d+|episodes?|web series|top \\d+|\\d+ (?:best )?(?:films|movies)|to watch|remembers|opens up',
+      'charity|donat\\w+|brand|debate|cannes|met gala|cricket|ipl|birthday wish\\w*|hospitali[sz]ed|slams',
+      'episode \\d+|top \\d+|\\d+ (?:best )?(?:films|movies)|to watch|remembers|opens up',
     ],
   },
 ];

@@ -9,7 +9,6 @@ export const INDUSTRY_LANGUAGES = {
   dhollywood: 'Gujarati',
   bhojiwood: 'Bhojpuri',
   ollywood: 'Odia',
-  bangla: 'Bengali',
 };
 
 /** Kolkata's industry is called Tollywood too. */
