@@ -24,12 +24,16 @@ async function addUsers(studio) {
 /** Adds a project as if the admin had created it on its start date, so that Activity is in order. */
 function addDemoProject(studio, { startDayCount, deliveryDayCount, ...fields }) {
   const occurredAt = Date.now() + startDayCount * DAY_MS;
-  const applyMutation = (name, payload) => studio.admin.applyMutation(name, payload, { occurredAt });
-  return addProject({ ...studio, admin: { ...studio.admin, applyMutation } }, {
-    ...fields,
-    startDate: getRelativeDate(startDayCount),
-    deliveryDate: getRelativeDate(deliveryDayCount),
-  });
+  const applyMutation = (name, payload) =>
+    studio.admin.applyMutation(name, payload, { occurredAt });
+  return addProject(
+    { ...studio, admin: { ...studio.admin, applyMutation } },
+    {
+      ...fields,
+      startDate: getRelativeDate(startDayCount),
+      deliveryDate: getRelativeDate(deliveryDayCount),
+    },
+  );
 }
 
 // The ids are fixed, so that links to the demo projects survive a reset.
@@ -40,7 +44,8 @@ async function addProjects(studio, { kabir, arun, nila, sameer, tara }) {
       name: 'Monsoon Tapes',
       kind: 'Series',
       client: 'Harbour Stream',
-      startDayCount: -70, deliveryDayCount: 39,
+      startDayCount: -70,
+      deliveryDayCount: 39,
       departments: ['Edit', 'VFX', 'Grade', 'Sound', 'QC'],
       team: [kabir, arun, nila, sameer, tara],
     }),
@@ -49,7 +54,8 @@ async function addProjects(studio, { kabir, arun, nila, sameer, tara }) {
       name: 'Kaveri Road',
       kind: 'Film',
       client: 'Red Earth Pictures',
-      startDayCount: -120, deliveryDayCount: 12,
+      startDayCount: -120,
+      deliveryDayCount: 12,
       departments: ['Edit', 'Dubbing', 'VFX', 'DI', 'Sound', 'Mastering'],
       team: [kabir, arun, nila, tara],
     }),
@@ -58,7 +64,8 @@ async function addProjects(studio, { kabir, arun, nila, sameer, tara }) {
       name: 'Chai Masti',
       kind: 'TVC',
       client: 'Northlight Agency',
-      startDayCount: -20, deliveryDayCount: 1,
+      startDayCount: -20,
+      deliveryDayCount: 1,
       departments: ['Offline', 'Grade', 'Online', 'Mix', 'Adaptations'],
       team: [kabir, arun, nila],
     }),
@@ -68,7 +75,8 @@ async function addProjects(studio, { kabir, arun, nila, sameer, tara }) {
       kind: 'Animation',
       client: 'Kite Kids',
       status: 'planning',
-      startDayCount: -10, deliveryDayCount: 262,
+      startDayCount: -10,
+      deliveryDayCount: 262,
       departments: ['Storyboard', 'Animatic', 'Animation', 'Compositing', 'Sound'],
       team: [kabir, sameer, tara],
     }),

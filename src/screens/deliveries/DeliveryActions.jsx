@@ -24,7 +24,12 @@ export const DeliveryActions = ({ delivery }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const setStatus = nextStatus =>
-    mutate('setDeliveryStatus', { projectId, deliveryId, version, transition: { status: nextStatus } });
+    mutate('setDeliveryStatus', {
+      projectId,
+      deliveryId,
+      version,
+      transition: { status: nextStatus },
+    });
 
   // Acceptance is final, and its button appears where a second tap on "Mark as sent" would land.
   const handleAccept = async () => {

@@ -1,4 +1,3 @@
-import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,6 +6,7 @@ import { DELIVERY_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { showError } from '../../components/toasts';
@@ -77,7 +77,7 @@ export const DeliveryFacts = ({ delivery }) => {
       )}
       {original && renderVersionRow(original, 'Earlier version')}
       {redelivery && renderVersionRow(redelivery, 'Redelivery')}
-<ProjectLinkRow projectId={projectId} nodeId={delivery.nodeId} tab="Deliveries" />
-</RowGroup>
+      <ProjectLinkRow projectId={projectId} nodeId={delivery.nodeId} tab="Deliveries" />
+    </RowGroup>
   );
 };

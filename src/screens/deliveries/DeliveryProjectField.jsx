@@ -1,6 +1,6 @@
-import { ProjectField } from '../../components/form/ProjectField';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
+import { ProjectField } from '../../components/form/ProjectField';
 import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
 
 /** Choosing a project replaces the previous one's defaults, and keeps what the user entered. */
@@ -17,7 +17,5 @@ export const DeliveryProjectField = ({ onChange }) => {
     onChange();
   };
 
-  return (
-    <ProjectField onChange={handleChange} />
-  );
+  return <ProjectField onChange={handleChange} />;
 };

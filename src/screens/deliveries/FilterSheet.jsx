@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { formatDeliveryCount } from '@postreel/functions/domain/deliveries/describeDelivery';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
 import { Sheet } from '../../components/sheets/Sheet';
 import { FACET_LABELS, filterDeliveries, listFacetGroups } from '../../store/deliveries/facets';
-import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const MAX_CHIP_COUNT = 30;
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { normalizeName } from '@postreel/functions/domain/schemas';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
@@ -9,7 +10,6 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
-import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const OtherValueSheet = ({ label, valueSchema, onAdd, onClose }) => {
   const isNumber = valueSchema instanceof z.ZodNumber;

@@ -15,7 +15,9 @@ export const NextVersionSheet = ({ delivery, onClose }) => {
 
   const startVersion = async ({ dueDate }) => {
     const transition = { status: 'pending', dueDate };
-    await dispatch(submitMutation('setDeliveryStatus', { projectId, deliveryId, version, transition }));
+    await dispatch(
+      submitMutation('setDeliveryStatus', { projectId, deliveryId, version, transition }),
+    );
     onClose();
   };
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { toggleItem } from '@postreel/functions/domain/arrays';
 import { noteTaskFieldsSchema } from '@postreel/functions/domain/deliveries/createTasksFromNotes';
 import { formatCount, joinParts } from '@postreel/functions/domain/format';
 import { createId } from '@postreel/functions/domain/ids';
@@ -19,7 +20,6 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { selectTasksByNoteId } from '../../store/deliveries/selectors';
 import { useDelivery } from '../../store/deliveries/useDelivery';
 import { submitMutation } from '../../store/sync/thunks';
-import { toggleItem } from '@postreel/functions/domain/arrays';
 
 const PRIORITY_OPTIONS = getLabelOptions(TASK_PRIORITY_LABELS);
 

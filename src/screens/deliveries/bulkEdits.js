@@ -18,7 +18,10 @@ function buildStatusEdit(selectedDeliveries, { status, ...edit }) {
     ...edit,
     deliveries,
     mutationName: 'setDeliveriesStatus',
-    buildPayload: values => ({ transition: { status, ...values }, versionsById: Object.fromEntries(deliveries.map(({ id, version }) => [id, version])) }),
+    buildPayload: values => ({
+      transition: { status, ...values },
+      versionsById: Object.fromEntries(deliveries.map(({ id, version }) => [id, version])),
+    }),
     formatQuestion: () =>
       status === 'pending' ? `Start the next version of ${count}?` : `Mark ${count} as ${status}?`,
   };

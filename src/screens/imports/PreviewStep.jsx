@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { List } from '../../components/List';
@@ -8,7 +9,6 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/toasts';
-import { sortBy } from '@postreel/functions/domain/arrays';
 import { ColumnMapping } from './ColumnMapping';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportFooter } from './ImportFooter';

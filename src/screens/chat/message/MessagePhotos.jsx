@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
-import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 
 export const MessagePhotos = ({ message: { photoKeys, entry } }) => {
   const navigation = useNavigation();

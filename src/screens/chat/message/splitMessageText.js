@@ -1,6 +1,6 @@
 import { find as findLinks } from 'linkifyjs';
-import { findMentions } from '@postreel/functions/domain/chat/mentions';
 import { sortBy } from '@postreel/functions/domain/arrays';
+import { findMentions } from '@postreel/functions/domain/chat/mentions';
 
 // `.mov` and `.zip` are top-level domains too, so a bare file name must not become a link.
 const WEB_ADDRESS = /^(https?:\/\/|www\.)/i;
