@@ -3,6 +3,7 @@ import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } fr
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { Refusal } from '@postreel/functions/domain/Refusal';
+import { withTimeout } from '../../utils/withTimeout';
 import { createDatabase } from './createDatabase';
 
 // functions/index.js exports every function under this name.
@@ -26,13 +27,19 @@ export function createBackend({ auth, firestore, functions }) {
     /** Rejects with the server's Refusal. After any other error the call may have succeeded. */
     async callFunction(name, data, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       // The SDK sends a call without a token if refreshing it fails, and that reads as signed out.
-      await auth.authStateReady();
-      await auth.currentUser?.getIdToken();
+      await withTimeout(
+        auth.authStateReady().then(() => auth.currentUser?.getIdToken()),
+        timeoutMs,
+      );
       try {
         return (
           await httpsCallable(functions, `${FUNCTION_GROUP}-${name}`, { timeout: timeoutMs })(data)
         ).data;
       } catch (error) {
+        // The SDK judges a token's expiry by the phone's clock, which may be wrong.
+        if (error.code === 'functions/unauthenticated') {
+          await withTimeout(auth.currentUser.getIdToken(true), timeoutMs);
+        }
         throw error.details?.refusal ? Refusal.fromJSON(error.details.refusal) : error;
       }
     },

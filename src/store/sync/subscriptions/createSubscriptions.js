@@ -1,14 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { hasProject } from '@postreel/functions/domain/permissions';
+import { hasAllProjects, hasProject } from '@postreel/functions/domain/permissions';
 import { groupBy, splitIntoChunks } from '../../../utils/arrays';
 import { selectPendingProjectIds } from '../../members/selectors';
 import { selectServerMember } from '../../session/sessionSlice';
 import { getCursorKey } from '../cache/cursors';
 import { WHOLE_COLLECTION } from '../groups';
-import { getRequestFilters, openQueryListener } from './openQueryListener';
-
-// Firestore's limit for the operand of an `in` filter.
-const MAX_PROJECTS_PER_QUERY = 30;
+import { getRequestFilters, MAX_PROJECTS_PER_QUERY, openQueryListener } from './openQueryListener';
 
 /** Leaves out the projects that the server would deny or does not have yet. */
 const listTargets = weakMapMemoize((request, member, pendingProjectIds) => {
@@ -57,7 +54,9 @@ export function createSubscriptions(context) {
     const listener = { keys: targets.map(target => target.key), hasFailed: false, stop: null };
     listeners.add(listener);
     // Loading comes first, because it removes the cursor of a corrupt group.
-    await cache.loadQuery(request.collection, getRequestFilters(request, projectIds));
+    for (const chunk of splitIntoChunks(projectIds, MAX_PROJECTS_PER_QUERY)) {
+      await cache.loadQuery(request.collection, getRequestFilters(request, chunk));
+    }
     notifyObservers();
     if (listeners.has(listener)) {
       const onSettled = ({ hasFailed }) => {
@@ -68,11 +67,22 @@ export function createSubscriptions(context) {
     }
   }
 
+  /** A member who has every project can read the changes of any number of them with one query. */
+  function splitTargets(targets) {
+    const [{ request, key }] = targets;
+    const canShareQuery =
+      request.mode === 'delta' &&
+      cache.getCursor(key) !== undefined &&
+      hasAllProjects(selectServerMember(store.getState()));
+    return canShareQuery ? [targets] : splitIntoChunks(targets, MAX_PROJECTS_PER_QUERY);
+  }
+
   function reconcileListeners() {
     isReconcileScheduled = false;
-    const targets = isClosed
-      ? []
-      : [...registrations].flatMap(({ request }) => getTargets(request));
+    const targets =
+      isClosed || !selectServerMember(store.getState())
+        ? []
+        : [...registrations].flatMap(({ request }) => getTargets(request));
     const uncoveredTargets = new Map(targets.map(target => [target.key, target]));
     [...listeners]
       .filter(({ keys }) => !keys.every(key => uncoveredTargets.has(key)))
@@ -86,7 +96,7 @@ export function createSubscriptions(context) {
         cache.getCursor(key) === undefined,
       ].join();
     [...groupBy([...uncoveredTargets.values()], getQueryKey).values()]
-      .flatMap(similarTargets => splitIntoChunks(similarTargets, MAX_PROJECTS_PER_QUERY))
+      .flatMap(splitTargets)
       .forEach(chunk =>
         startListener(chunk).catch(error => logError('Starting a listener failed', error)),
       );

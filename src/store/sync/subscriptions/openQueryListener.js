@@ -8,6 +8,9 @@ import { keepListening } from './keepListening';
 // A server timestamp is the request's time, not the commit's, so a write can appear late.
 export const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 
+// Firestore's limit for the operand of an `in` filter.
+export const MAX_PROJECTS_PER_QUERY = 30;
+
 // After a longer gap, the changes to a whole collection may outnumber the documents of one window.
 const MAX_CATCH_UP_MS = 4 * DAY_MS;
 
@@ -25,7 +28,8 @@ export function getRequestFilters(request, projectIds) {
 /** The query that brings `request` up to date from `cursor`, and what its result replaces. */
 function planQuery(request, projectIds, { cursor, serverTime }) {
   const { collection, mode, orderBy, limit, changeFilters } = request;
-  const filters = getRequestFilters(request, projectIds);
+  const isAcrossProjects = projectIds.length > MAX_PROJECTS_PER_QUERY;
+  const filters = getRequestFilters(request, isAcrossProjects ? [WHOLE_COLLECTION] : projectIds);
   const sinceCursor = cursor > 0 ? [['updatedAt', '>', cursor - CURSOR_OVERLAP_MS]] : [];
   if (mode !== 'snapshot') {
     return { query: { collection, filters: [...filters, ...sinceCursor], orderBy, limit } };
@@ -38,7 +42,7 @@ function planQuery(request, projectIds, { cursor, serverTime }) {
   return { query: { collection, filters, orderBy, limit }, replacedFilters: filters };
 }
 
-/** Keeps the cache current for `request` in at most 30 `projectIds`. Returns a stop function. */
+/** Keeps the cache current for `request` in `projectIds`. Returns a stop function. */
 export function openQueryListener(
   { store, backend, cache, scope, getLatestServerTime },
   { request, projectIds, onSettled },
