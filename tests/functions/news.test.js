@@ -3,13 +3,13 @@ import { createStudio } from '../../dev/studio/createStudio.js';
 import { DAY_MS } from '../../functions/domain/dates.js';
 import { createId } from '../../functions/domain/ids.js';
 import { DIGEST_ID, getBrief } from '../../functions/domain/news/items.js';
-import { hashKey } from '../../functions/src/consumeRateLimit.js';
 import {
   getDocumentReference,
   queryDocuments,
   readDocument,
 } from '../../functions/src/documents.js';
 import { firestore } from '../../functions/src/firebase.js';
+import { hashKey } from '../../functions/src/hashKey.js';
 import { createNewsTriggers } from '../../functions/src/news/triggers.js';
 import { signInClient } from '../support/client.js';
 import { buildNewsItem } from '../support/news.js';

@@ -49,7 +49,7 @@ export const COMPOUND_RULES = [
       'WILL BEGIN(?:ing)? (?:~ )?(?:SHOOT|rolling|work)|SHOOT (?:~ )?WILL (?:BEGIN|happen|take place)|WILL (?:start )?roll(?:ing)?(?! out)',
       'SHOOT (?:begins|starts|commences|kicks off) THEN|(?:begins?|starts?) SHOOT THEN|(?:SHOOT|rolls?) LATER',
       'first schedule (?:~ )?(?:WILL|planned|LATER)|WILL BEGIN (?!writing|streaming|promot)(?:THEN|first schedule)|WILL shoot for (?:\\w+ ){1,4}from',
-      '(?:shoot|shooting|filming) (?:is |gets )?(?:pushed|postponed|deferred|delayed)|(?:gears?|gearing|geared) up (?:~ )?(?:shoot|shooting|filming)',
+      '(?:shoot|shooting|filming) (?:of (?:\\w+ ){1,3})?(?:is |gets )?(?:pushed|postponed|deferred|delayed)|(?:gears?|gearing|geared) up (?:~ )?(?:shoot|shooting|filming)',
       '(?:before|ahead of|from|until) (?:the )?(?:first shot|principal photography|cameras roll|SHOOT (?:begins|starts))|yet to (?:BEGIN|roll|go on floors)|start of ~ (?:pushed|delayed|postponed)',
       'pre ?production|pre ?prod|start date|SHOOT (?:start|dates?|plans?|timeline)',
     ],

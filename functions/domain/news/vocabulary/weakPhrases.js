@@ -23,14 +23,14 @@ export const WEAK_RULES = [
     phrases: [
       '\\d+ ?(?:cr|crores?|million) (?:~ )?(?:worldwide|globally|gross|mark|in india|weekend)|(?:past|towards|hits|breaches|surpasses|enters|touches) (?:the )?(?:rs )?\\d+ ?(?:cr|crores?|million)|grossing|opener|(?:dream|theatrical|strong|steady) run|(?:first|second|third|1st|2nd|3rd) (?:week|weekend|monday|friday|saturday|sunday)|day \\d+',
       'netflix|prime video|amazon prime|(?:jio)?hotstar|zee5|sony ?liv|sun nxt|aha|imax|theatres|theaters|cinemas|multiplex\\w*|piracy|pirated|banned|ban on|tax free|now showing|out now|promo',
-      '(?:pushed|shifted|moved|moves|delayed|deferred|slated|scheduled|set|confirmed|coming) (?:to|for|on|this) (?:\\d+ )?(?:FESTIVAL|MONTH)|locks? (?:\\d+ )?MONTH|industry hit|postpon\\w+|new date|WILL arrive',
+      '(?:pushed|shifted|moved|moves|delayed|deferred|slated|scheduled|set|confirmed|coming) (?:to|for|on|this) (?:\\d+ )?(?:FESTIVAL|MONTH)|locks? (?:\\d+ )?MONTH|industry hit|pushed|postpon\\w+|new date|WILL arrive',
     ],
   },
   {
     stage: 'pre_production',
     weight: 3,
     phrases: [
-      'WILL (?:BEGIN|go on)|FILM launch|launch(?:es)? (?:~ )?FILM|launch on|floors?|(?:gain|lose|shed|put on)s? \\d+ ?(?:kgs?|kilos)|WILL (?:train|learn|undergo|sport|bulk up)',
+      'WILL (?:BEGIN|go on)|FILM launch|launched|launch(?:es)? (?:~ )?FILM|launch on|floors?|(?:gain|lose|shed|put on)s? \\d+ ?(?:kgs?|kilos)|WILL (?:train|learn|undergo|sport|bulk up)',
       'steps? in|exits?|(?:opts?|walks?|backs?|opted|walked) out|music (?:sittings?|composition|sessions?)|WILL (?:compose|score|crank)|(?:cast|crew) (?:is )?(?:locked|finali[sz]ed|announced|revealed)|(?:gets|finds|locks) (?:its|his|a|the) (?:heroine|villain|lead\\w*)',
     ],
   },
@@ -38,16 +38,16 @@ export const WEAK_RULES = [
     stage: 'development',
     weight: 3,
     phrases: [
-      'WILL (?:play|lead|essay|feature|return (?:as|with)|reprise|portray|debut|romance|pair|do|be made|be remade|happen|write|pen|share (?:the )?screen|join|wield|back|present|revive|be seen)|megaphone|director (?:hat|chair|cap)',
+      'WILL (?:play|lead|essay|feature|return (?:as|with)|reprise|portray|debut|romance|pair|do|be made|become|turn|foray|enter (?:bollywood|tollywood|kollywood)|adapt|be remade|happen|write|pen|share (?:the )?screen|join|wield|back|present|revive|be seen)|megaphone|director (?:hat|chair|cap)',
       '(?:his|her|their) next|next (?:FILM|with|is|titled)|new FILM|titled|gets a (?:title|director|sequel)|directorial debut|turns (?:director|producer)',
       '(?:comes?|coming) together|(?:doing|do|does|making|make|locks?|lines? up|bags|confirms?|discussing|considering|mulling) (?:~ )?(?:FILM|director|next)|FILM (?:~ )?(?:with|confirmed|locked|finali[sz]ed)|combo|combination|big screen adaptation|offered|discussing',
-      '(?:confirms?|teases?|hints at) ~ [2-5]|[2-5] (?:is )?(?:confirmed|happening|on(?= \\.| $))|(?:acquires?|buys?|bought) (?:~ )?rights|keen (?:on|to)',
+      '(?:confirms?|teases?|hints at) ~ [2-5]|[2-5] (?:is )?(?:confirmed|happening|on(?= \\.| $))|(?:acquires?|buys?|bought) (?:~ )?rights|keen (?:on|to)|(?:being )?made into|story ?line|(?:bollywood|tollywood|kollywood|hindi|tamil|telugu|malayalam|kannada|acting) (?:debut|entry)',
     ],
   },
   {
     stage: 'release',
     weight: 2,
-    phrases: ['first look|posters?|glimpse|blockbuster|screens|songs?|audiences?'],
+    phrases: ['first look|posters?|glimpse|blockbuster|screens|songs?'],
   },
   { stage: 'production', weight: 2, phrases: ['begins|kick ?starts|kicks off|commences'] },
   {
