@@ -1,5 +1,5 @@
 /** Firestore stores these fields as Timestamps. All code outside the adapters sees milliseconds. */
-export const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'purgeAt'];
+const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'purgeAt'];
 
 /** Returns a copy of `fields` with `convertValue` applied to each timestamp field. */
 export function convertTimestamps(fields, convertValue) {

@@ -1,5 +1,8 @@
 import { addProject } from '../../dev/studio/addProject.js';
 import { createStudio } from '../../dev/studio/createStudio.js';
+import { HOUR_MS } from '../../functions/domain/dates.js';
+import { MAX_HOURLY_IMPORT_COUNT } from '../../functions/domain/imports/schemas.js';
+import { consumeRateLimit } from '../../functions/src/consumeRateLimit.js';
 import { createClient, signInClient } from '../support/client.js';
 
 const TEXTS = {
@@ -79,4 +82,15 @@ test('imports 2,000 rows in one request', async () => {
   );
   await adminClient.runCommand('applyImport', payload);
   expect(await listDeliveries(payload)).toHaveLength(2000);
+});
+
+test('refuses a preview past the hourly limit', async () => {
+  const { previewImport } = await prepareImport('deliveries');
+  const user = await studio.addMember({ role: 'coordinator' });
+  const limit = MAX_HOURLY_IMPORT_COUNT;
+  await consumeRateLimit({ key: `imports/${user.uid}`, limit, cost: limit, windowMs: HOUR_MS });
+  const client = await signInClient(user);
+  await expect(client.runCommand('previewImport', previewImport)).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
 });

@@ -148,3 +148,12 @@ test.each([
   await admin.runCommand(name, { uid: otherAdmin.uid, ...payload });
   expect(await admin.runCommand('listInvites')).toMatchObject([{ code }]);
 });
+
+test('a line break in the studio’s name does not become a mail header', async () => {
+  const { email } = await createAccount();
+  await admin.runCommand('renameOrganization', { name: 'Lantern\r\nX-Added: yes' });
+  await createInvite({ emails: [email] });
+  await expect
+    .poll(() => listMails(email))
+    .toMatchObject([{ subject: expect.stringContaining('X-Added: yes') }]);
+});

@@ -1,4 +1,4 @@
-import { formatCount } from '../format.js';
+import { formatCount, truncateLine } from '../format.js';
 
 // An unread count shows as "99+" from here on.
 const MAX_COUNTED_MESSAGE_COUNT = 100;
@@ -16,8 +16,9 @@ export function getMessagePreview(message) {
   if (message.deletedAt) {
     return 'Message deleted';
   }
-  const line = [...message.text.replace(/\s+/g, ' ')].slice(0, MAX_PREVIEW_LENGTH).join('');
-  return line || formatCount(message.photoKeys.length, 'photo');
+  return (
+    truncateLine(message.text, MAX_PREVIEW_LENGTH) || formatCount(message.photoKeys.length, 'photo')
+  );
 }
 
 function keepLatestTimes(timesBySender) {

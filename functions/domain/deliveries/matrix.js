@@ -5,7 +5,7 @@ export function formatDuration(seconds) {
   return seconds >= 120 && seconds % 60 === 0 ? `${seconds / 60} min` : `${seconds} s`;
 }
 
-function withFallback(values, emptyValue) {
+function replaceEmptyList(values, emptyValue) {
   return values.length > 0 ? values : [emptyValue];
 }
 
@@ -14,9 +14,9 @@ export function listCombinations({ name, languages, durations, aspectRatios }) {
   if (languages.length + durations.length + aspectRatios.length === 0) {
     return [];
   }
-  return withFallback(languages, '').flatMap(language =>
-    withFallback(durations, null).flatMap(durationSeconds =>
-      withFallback(aspectRatios, '').map(aspectRatio => {
+  return replaceEmptyList(languages, '').flatMap(language =>
+    replaceEmptyList(durations, null).flatMap(durationSeconds =>
+      replaceEmptyList(aspectRatios, '').map(aspectRatio => {
         const duration = durationSeconds && formatDuration(durationSeconds);
         const title = [name.trim(), language, duration, aspectRatio].filter(Boolean).join(' ');
         return { title, language, durationSeconds, aspectRatio };

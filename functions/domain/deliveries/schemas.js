@@ -9,7 +9,7 @@ import {
 } from '../schemas.js';
 
 export const DELIVERY_STATUSES = ['pending', 'sent', 'accepted', 'rejected'];
-export const RECIPIENT_TYPES = ['client', 'vendor'];
+const RECIPIENT_TYPES = ['client', 'vendor'];
 export const MAX_BULK_COUNT = 500;
 export const MAX_QC_NOTE_COUNT = 100;
 const MAX_QC_NOTE_LENGTH = 500;
@@ -38,7 +38,7 @@ export const deliveryFieldsSchema = z.strictObject({
   ),
 });
 
-export const rejectionReasonSchema = createTextSchema(500, 'Say why it was rejected');
+const rejectionReasonSchema = createTextSchema(500, 'Say why it was rejected');
 
 const qcNoteSchema = z.strictObject({
   id: idSchema.max(32),
@@ -50,7 +50,7 @@ const qcNoteSchema = z.strictObject({
     .max(MAX_QC_NOTE_LENGTH, `Keep each line to ${MAX_QC_NOTE_LENGTH} characters`),
 });
 
-export const qcNotesSchema = z
+const qcNotesSchema = z
   .array(qcNoteSchema)
   .max(MAX_QC_NOTE_COUNT, `Paste at most ${MAX_QC_NOTE_COUNT} notes`)
   .refine(

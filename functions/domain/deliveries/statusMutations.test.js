@@ -112,7 +112,7 @@ test('updateRejection corrects the delivery and its latest history entry', async
 });
 
 describe('createRedelivery', () => {
-  const redeliver = (key, redeliveryId = 'next') =>
+  const createRedelivery = (key, redeliveryId = 'next') =>
     team.coordinator.applyMutation('createRedelivery', {
       ...key,
       redeliveryId,
@@ -121,7 +121,7 @@ describe('createRedelivery', () => {
 
   test('creates a linked pending version and leaves the original accepted', async () => {
     const key = await addSeriesDelivery({ status: 'accepted' });
-    await redeliver(key);
+    await createRedelivery(key);
     expect(team.listDocuments('deliveries')).toMatchObject([
       { status: 'accepted', version: 1 },
       {
@@ -135,14 +135,18 @@ describe('createRedelivery', () => {
   });
 
   test('refuses a delivery that is not accepted', async () => {
-    await expect(redeliver(await addSeriesDelivery({ status: 'sent' }))).rejects.toMatchObject({
+    await expect(
+      createRedelivery(await addSeriesDelivery({ status: 'sent' })),
+    ).rejects.toMatchObject({
       code: 'invalid_transition',
     });
   });
 
   test('refuses a second redelivery of one version', async () => {
     const key = await addSeriesDelivery({ status: 'accepted' });
-    await redeliver(key);
-    await expect(redeliver(key, 'other')).rejects.toMatchObject({ code: 'already_redelivered' });
+    await createRedelivery(key);
+    await expect(createRedelivery(key, 'other')).rejects.toMatchObject({
+      code: 'already_redelivered',
+    });
   });
 });

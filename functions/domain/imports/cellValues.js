@@ -1,8 +1,10 @@
+import { truncateLine } from '../format.js';
 import { Refusal } from '../Refusal.js';
 
 const EPISODE_PATTERN = /^(?:episode|epi?|e)?[\s.#:_-]*(?:no\.?\s*)?(\d{1,4})(?:[.,]0+)?$/i;
 const VERSION_PATTERN = /^(?:version|ver|v)?[\s.]*(\d{1,3})(?:[.,]0+)?$/i;
 const SIZE_PATTERN = /^([\d.,' ]*\d(?:e[+-]?\d+)?)\s*(?:([MGTP])i?B?)?$/i;
+const MAX_QUOTE_LENGTH = 40;
 const GB_PER_UNIT = { M: 0.001, G: 1, T: 1000, P: 1000000 };
 
 export const DELIVERY_STATUS_WORDS = {
@@ -19,7 +21,7 @@ export const DRIVE_STATUS_WORDS = {
 };
 
 export function quoteCell(text) {
-  return `“${text.length > 40 ? `${[...text].slice(0, 40).join('')}…` : text}”`;
+  return `“${truncateLine(text, MAX_QUOTE_LENGTH)}”`;
 }
 
 /** A number for "001" or "Ep 1". Other text stays, to be looked up as an episode's title. */

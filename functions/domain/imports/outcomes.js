@@ -2,7 +2,7 @@ import { Refusal } from '../Refusal.js';
 import { normalizeName } from '../schemas.js';
 
 // An outcome is `{ rowNumber, type, title, detail, changes }`: what the import does with one row.
-export const OUTCOME_TYPES = ['new', 'updated', 'unchanged', 'faulty'];
+const OUTCOME_TYPES = ['new', 'updated', 'unchanged', 'faulty'];
 
 export function buildOutcome({ rowNumber, title }, type, detail = '', changes = []) {
   return { rowNumber, type, title, detail, changes };

@@ -39,7 +39,7 @@ function planRows(context, project, rows, deliveries) {
   return Promise.all(rows.map(row => catchRowRefusal(row, () => planRow(row))));
 }
 
-function buildNotifications(context, project, changes, deliveries) {
+function buildImportNotifications(context, project, changes, deliveries) {
   const rejectedIds = new Set(
     changes.filter(change => change.fields.status === 'rejected').map(change => change.id),
   );
@@ -74,7 +74,7 @@ export async function planDeliveries(context, project, rows) {
     outcomes: [...outcomes, ...results.filter(result => result.type === 'faulty')],
     changes: [
       ...episodes.changes,
-      ...(await buildNotifications(context, project, rowChanges, deliveries)),
+      ...(await buildImportNotifications(context, project, rowChanges, deliveries)),
     ],
     newEpisodeCount: episodes.newEpisodeCount,
   };

@@ -6,7 +6,8 @@ import { idSchema } from '../schemas.js';
 export const IMPORT_KINDS = ['deliveries', 'drives'];
 export const MAX_ROW_COUNT = 2000;
 export const MAX_COLUMN_COUNT = 100;
-export const MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024;
+export const MAX_HOURLY_IMPORT_COUNT = 200;
+const MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024;
 
 const TOO_LARGE_MESSAGE = 'This is larger than 5 MB. Split it, and import each part.';
 

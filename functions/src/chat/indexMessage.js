@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { buildDelete, buildUpsert, isLiveDocument } from '../../domain/changes.js';
+import { buildUpsert } from '../../domain/changes.js';
 import { getConversationFields } from '../../domain/chat/conversations.js';
+import { createReader } from '../../domain/createReader.js';
+import { buildNotificationDeletes } from '../../domain/notifications/buildNotificationDeletes.js';
 import { buildNotifications } from '../../domain/notifications/buildNotifications.js';
 import { writeChanges } from '../mutations/writeChanges.js';
 
@@ -23,15 +25,12 @@ async function buildMentionCreations(source, { id, projectId, senderUid, mention
   return changes.filter((change, index) => !notifications[index]);
 }
 
-async function buildMentionDeletions(source, { id, projectId }) {
-  const notifications = await source.queryDocuments('notifications', [
-    ['projectId', '==', projectId],
-    ['type', '==', 'mention'],
-    ['targetId', '==', id],
-  ]);
-  return notifications
-    .filter(isLiveDocument)
-    .map(notification => buildDelete('notifications', notification));
+function buildMentionDeletions(source, { id, projectId }) {
+  return buildNotificationDeletes(createReader(source), {
+    projectId,
+    type: 'mention',
+    targetIds: [id],
+  });
 }
 
 /**

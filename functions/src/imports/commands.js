@@ -1,12 +1,24 @@
 import { z } from 'zod';
-import { assertCanImport, importRequestSchema } from '../../domain/imports/schemas.js';
+import { HOUR_MS } from '../../domain/dates.js';
+import {
+  assertCanImport,
+  importRequestSchema,
+  MAX_HOURLY_IMPORT_COUNT,
+} from '../../domain/imports/schemas.js';
 import { assertProject, NO_PROJECT } from '../../domain/permissions.js';
+import { consumeRateLimit } from '../consumeRateLimit.js';
 import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
 import { previewRows, writeRows } from './runImport.js';
 
 async function runWithRows({ payload, caller: { member, orgId } }, processRows) {
   assertCanImport(member, payload.kind);
   assertProject(member, payload.projectId ?? NO_PROJECT);
+  await consumeRateLimit({
+    key: `imports/${member.uid}`,
+    limit: MAX_HOURLY_IMPORT_COUNT,
+    windowMs: HOUR_MS,
+    message: 'You’ve read a lot of files. Try again in an hour.',
+  });
   // The parsers load on first use, so that they do not slow the start of every other command.
   const { parseImport } = await import('./parseImport.js');
   const { layout, rows } = await parseImport(payload);

@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
 import { createReader } from '../../domain/createReader.js';
 import { createId } from '../../domain/ids.js';
 import { countOutcomes } from '../../domain/imports/outcomes.js';
 import { planImport } from '../../domain/imports/planImport.js';
 import { Refusal } from '../../domain/Refusal.js';
+import { hashKey } from '../hashKey.js';
 import { buildActivityChange, writeChanges } from '../mutations/writeChanges.js';
-
-function hashKey(key) {
-  return createHash('sha256').update(key).digest('hex');
-}
 
 async function buildPlan(source, { payload, member, rows }) {
   const occurredAt = Date.now();
