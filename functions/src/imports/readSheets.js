@@ -1,6 +1,6 @@
 import path from 'node:path';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { assertFileSize, MAX_COLUMN_COUNT } from '../../domain/imports/schemas.js';
@@ -30,13 +30,18 @@ function parseText(rawText) {
   return [{ sheet: '', data }];
 }
 
+function decodeText(buffer) {
+  // jschardet's name for UTF-8 with a byte order mark is UTF-8-SIG.
+  return iconv.decode(buffer, jschardet.detect(buffer).encoding.replace('-SIG', ''));
+}
+
 async function parseFile({ fileName, base64 }) {
   const buffer = Buffer.from(base64, 'base64');
   const extension = path.extname(fileName).toLowerCase();
   assertFileSize(buffer.length);
   try {
     return TEXT_EXTENSIONS.includes(extension)
-      ? parseText(iconv.decode(buffer, chardet.detect(buffer)))
+      ? parseText(decodeText(buffer))
       : await readExcelFile(buffer);
   } catch (error) {
     throw error instanceof Refusal ? error : createUnreadableRefusal();
