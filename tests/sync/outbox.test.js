@@ -101,6 +101,19 @@ test('lists an entry on which the server throws every time, and syncs the rest',
   ]);
 });
 
+test.each([
+  ['is contended', 10],
+  ['is unavailable', 14],
+])('keeps an entry queued however long Firestore %s', async (description, code) => {
+  const error = Object.assign(new Error('injected'), { code });
+  vi.spyOn(getMutation('setDepartmentPercent'), 'getResult')
+    .mockResolvedValueOnce({ changes: [] })
+    .mockRejectedValue(error);
+  await client.submit('setDepartmentPercent', buildPercent(40));
+  await vi.advanceTimersByTimeAsync(3600000);
+  expect(client.getEntries()).toMatchObject([{ status: 'pending', failureCount: 0 }]);
+});
+
 test('keeps an entry queued however long the network fails', async () => {
   client.phone.network.isOnline = false;
   await client.submit('setDepartmentPercent', buildPercent(40));
