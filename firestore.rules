@@ -88,6 +88,12 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/organizations/$(orgId)/projects/$(projectId)).data;
       }
 
+      // A member with all projects also has the id of a project whose creation was refused.
+      function hasStoredProject(projectId) {
+        return hasProject(projectId)
+          && exists(/databases/$(database)/documents/organizations/$(orgId)/projects/$(projectId));
+      }
+
       function hasActiveProject(projectId) {
         return hasProject(projectId) && getProject(projectId).status != 'archived';
       }
@@ -224,7 +230,7 @@ service cloud.firestore {
         allow read: if isOwnedBy('uid') || canReadProjectRecord();
         allow create: if isOwnerCreate(id, 'uid', ['receivedAt', 'readAt'])
           && id == request.auth.uid + '_' + request.resource.data.projectId
-          && hasProject(request.resource.data.projectId)
+          && hasStoredProject(request.resource.data.projectId)
           && isValidPosition('receivedAt', 0) && isValidPosition('readAt', 0);
         allow update: if isOwnerUpdate('uid', ['receivedAt', 'readAt'])
           && hasProject(resource.data.projectId)
@@ -272,7 +278,7 @@ service cloud.firestore {
         allow read: if isOwnedBy('uid');
         allow create: if isOwnerCreate(id, 'uid', ['openedAt'])
           && id == request.auth.uid + '_' + request.resource.data.projectId
-          && hasProject(request.resource.data.projectId) && request.resource.data.openedAt is int;
+          && hasStoredProject(request.resource.data.projectId) && request.resource.data.openedAt is int;
         allow update: if isOwnerUpdate('uid', ['openedAt']) && hasProject(resource.data.projectId)
           && request.resource.data.openedAt is int
           && request.resource.data.openedAt >= resource.data.openedAt;

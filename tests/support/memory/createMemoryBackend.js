@@ -1,13 +1,24 @@
+import { isLiveDocument } from '../../../functions/domain/changes.js';
 import { canReadDocument, OWNER_FIELDS } from '../../../functions/domain/collections.js';
+import { NO_PROJECT } from '../../../functions/domain/permissions.js';
 import { Refusal } from '../../../functions/domain/Refusal.js';
 import { applyMutationBatch } from '../../../functions/src/mutations/applyMutationBatch.js';
 import { sortBy } from '../../../src/utils/arrays.js';
+import { assertIndexed } from './assertIndexed.js';
+import { createDeniedError, createMemoryListeners } from './createMemoryListeners.js';
 import { cloneJson } from './createMemoryServer.js';
 
-function createDeniedError() {
-  return Object.assign(new Error('Missing or insufficient permissions'), {
-    code: 'permission-denied',
-  });
+/** One document for each combination of values that `filters` allow, with all other fields unknown. */
+function listPossibleResults(filters) {
+  return filters
+    .filter(([, operator]) => ['==', 'in'].includes(operator))
+    .reduce(
+      (documents, [field, , operand]) =>
+        documents.flatMap(document =>
+          [operand].flat().map(value => ({ ...document, [field]: value })),
+        ),
+      [{}],
+    );
 }
 
 /**
@@ -16,7 +27,7 @@ function createDeniedError() {
  * `network` is `{ isOnline, shouldLoseNextResponse, serverClockOffset }`, and `commands` maps names to handlers.
  */
 export function createMemoryBackend({ server, identity, network, commands = {} }) {
-  const listeners = new Set();
+  const listeners = createMemoryListeners(server, network);
   const hasSession = () => Boolean(server.readDocument('sessions', identity.sessionId));
 
   const readIdentity = () => ({
@@ -45,34 +56,52 @@ export function createMemoryBackend({ server, identity, network, commands = {} }
     return cloneJson(response);
   }
 
+  /** The rules do not filter: they deny a query unless its filters prove every result readable. */
+  function canQuery({ collection, filters = [] }) {
+    if (collection === 'sessions') {
+      return hasSession();
+    }
+    // An admin's activity query needs no section, and every other rule ignores the field.
+    return listPossibleResults(filters).every(document =>
+      canRead(collection, { section: 'admin', ...document }),
+    );
+  }
+
   function runQuery({ collection, filters, orderBy, limit }) {
-    const documents = server
-      .queryDocuments(collection, filters)
-      .filter(document => canRead(collection, document));
+    const documents = server.queryDocuments(collection, filters);
     return (
       orderBy ? sortBy(documents, document => document[orderBy[0]], orderBy[1]) : documents
     ).slice(0, limit);
   }
 
-  /** Calls `onResult` asynchronously with the result of `readResult`, whenever it differs. */
-  function addListener(readResult, onResult) {
-    let lastText = null;
-    const deliverResult = async () => {
-      await Promise.resolve();
-      const text =
-        listeners.has(deliverResult) && network.isOnline ? JSON.stringify(readResult()) : lastText;
-      if (text !== lastText) {
-        lastText = text;
-        onResult(JSON.parse(text));
-      }
-    };
-    const stopObserving = server.observeChanges(deliverResult);
-    listeners.add(deliverResult);
-    deliverResult();
-    return () => {
-      listeners.delete(deliverResult);
-      stopObserving();
-    };
+  function handleQuery(query) {
+    assertIndexed(query);
+    if (!canQuery(query)) {
+      throw createDeniedError();
+    }
+    return runQuery(query);
+  }
+
+  function subscribeToQuery(scope, query, onSnapshot, onError) {
+    assertIndexed(query);
+    return listeners.listenToQuery({
+      collection: query.collection,
+      readResult: () => runQuery(query),
+      isPermitted: () => canQuery(query),
+      onSnapshot,
+      onError,
+    });
+  }
+
+  function subscribeToDocument(scope, { collection, id, projectId }, onDocument, onError) {
+    const isIdentityDocument = ['sessions', 'accounts'].includes(collection);
+    return listeners.listenToDocument({
+      collection,
+      readDocument: () => server.readDocument(collection, id),
+      isPermitted: () => isIdentityDocument || canRead(collection, { projectId }),
+      onDocument,
+      onError,
+    });
   }
 
   async function handleCall(name, data) {
@@ -91,13 +120,32 @@ export function createMemoryBackend({ server, identity, network, commands = {} }
     return { result, serverTime: Date.now() + network.serverClockOffset };
   }
 
+  /** A new document needs its project, and a note or a message needs it to be active. */
+  function hasParents(collection, { projectId, nodeId = projectId, deletedAt }) {
+    const project = server.readDocument('projects', projectId);
+    if (projectId === NO_PROJECT || deletedAt) {
+      return true;
+    }
+    const needsActiveProject = ['notes', 'messages'].includes(collection);
+    return (
+      Boolean(project) &&
+      !(needsActiveProject && project.status === 'archived') &&
+      (nodeId === projectId || isLiveDocument(server.readDocument('nodes', nodeId)))
+    );
+  }
+
   function handleOwnerWrite(collection, { isEstimate, ...document }) {
     return server.runTransaction(source => {
       const current = server.readDocument(collection, document.id);
       const isOwner = (current ?? document)[OWNER_FIELDS[collection]] === identity.uid;
       const isNextRevision =
         document.revision === (current?.revision ?? 0) + 1 && !current?.deletedAt;
-      if (!isOwner || !isNextRevision || !canRead(collection, document)) {
+      if (
+        !isOwner ||
+        !isNextRevision ||
+        !canRead(collection, document) ||
+        !hasParents(collection, document)
+      ) {
         throw createDeniedError();
       }
       source.writeDocument(collection, {
@@ -121,17 +169,12 @@ export function createMemoryBackend({ server, identity, network, commands = {} }
     writeOwnerDocument: (scope, collection, document) =>
       sendRequest(() => handleOwnerWrite(collection, document)),
     readDocument: (scope, key) => sendRequest(() => handleRead(key)),
-    queryDocuments: (scope, query) => sendRequest(() => runQuery(query)),
-    subscribeToQuery: (scope, query, onSnapshot) =>
-      addListener(
-        () => runQuery(query),
-        documents => onSnapshot({ isComplete: true, documents, removedIds: [] }),
-      ),
-    subscribeToDocument: (scope, { collection, id }, onDocument) =>
-      addListener(() => server.readDocument(collection, id), onDocument),
+    queryDocuments: (scope, query) => sendRequest(() => handleQuery(query)),
+    subscribeToQuery,
+    subscribeToDocument,
     subscribeToUid: () => () => {},
     signIn: async () => {},
     signOut: async () => {},
-    reconnect: () => listeners.forEach(deliverResult => deliverResult()),
+    reconnect: listeners.reconnect,
   };
 }

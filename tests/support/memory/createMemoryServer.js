@@ -6,6 +6,7 @@ import { Refusal } from '../../../functions/domain/Refusal.js';
 import { applyMutation } from '../../../functions/src/mutations/applyMutation.js';
 import { writeChanges } from '../../../functions/src/mutations/writeChanges.js';
 import { createTaskQueue } from '../../../src/utils/createTaskQueue.js';
+import { assertIndexed } from './assertIndexed.js';
 
 export const ORG_ID = 'studio';
 
@@ -29,18 +30,26 @@ export function createMemoryServer() {
   const readDocument = (collection, id) => getCollection(collection).get(id) ?? null;
   const queryDocuments = (collection, filters = []) =>
     [...getCollection(collection).values()].filter(document => matchesFilters(document, filters));
-  const notifyObservers = () => [...observers].forEach(notify => notify());
+  const notifyObservers = changedCollections =>
+    [...observers].forEach(notify => notify(changedCollections));
+
+  /** Every stored `{ collection, document }`, in the form that `storeDocuments` takes. */
+  function listRecords() {
+    return [...collections.keys()].flatMap(collection =>
+      queryDocuments(collection).map(document => ({ collection, document })),
+    );
+  }
 
   function storeDocuments(records) {
     records.forEach(({ collection, document }) =>
       getCollection(collection).set(document.id, cloneJson(document)),
     );
-    notifyObservers();
+    notifyObservers(records.map(record => record.collection));
   }
 
   function deleteDocument(collection, id) {
     getCollection(collection).delete(id);
-    notifyObservers();
+    notifyObservers([collection]);
   }
 
   function runTransaction(callback) {
@@ -50,7 +59,10 @@ export function createMemoryServer() {
         orgId: ORG_ID,
         readDocument,
         readDocuments: keys => keys.map(({ collection, id }) => readDocument(collection, id)),
-        queryDocuments,
+        queryDocuments(collection, filters) {
+          assertIndexed({ collection, filters });
+          return queryDocuments(collection, filters);
+        },
         writeDocument: (collection, document) => records.push({ collection, document }),
       });
       storeDocuments(records);
@@ -142,6 +154,7 @@ export function createMemoryServer() {
   return {
     readDocument,
     queryDocuments,
+    listRecords,
     storeDocuments,
     deleteDocument,
     writeDocument,

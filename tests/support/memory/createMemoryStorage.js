@@ -1,3 +1,5 @@
+export const STORAGE_FULL_MESSAGE = 'database or disk is full';
+
 /** The AsyncStorage interface on a Map. While `isFull` is set, every write fails. */
 export function createMemoryStorage(initialValues = {}) {
   const values = new Map(Object.entries(initialValues));
@@ -9,7 +11,7 @@ export function createMemoryStorage(initialValues = {}) {
     getAllKeys: async () => [...values.keys()],
     async setMany(entries) {
       if (storage.isFull) {
-        throw new Error('database or disk is full');
+        throw new Error(STORAGE_FULL_MESSAGE);
       }
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },

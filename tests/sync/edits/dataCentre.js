@@ -11,7 +11,10 @@ function pickAssetKey({ pickDocument }) {
 }
 
 function pickCustodyKey({ pickDocument, pickOne }) {
-  const { id, projectId, custodyHistory } = pickDocument('dataAssets');
+  const { id, projectId, custodyHistory } = pickDocument(
+    'dataAssets',
+    asset => asset.custodyHistory.length > 0,
+  );
   return { projectId, assetId: id, custodyId: pickOne(custodyHistory).id };
 }
 

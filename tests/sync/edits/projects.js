@@ -5,7 +5,7 @@ import { ACTIVE_STATUSES } from '../../../functions/domain/projects/status.js';
 import { buildTemplateStructure } from '../../../functions/domain/templates/buildStructure.js';
 
 const DEPARTMENTS = ['Edit', 'Sound', 'QC'];
-const NODE_COLLECTIONS = ['departmentProgress', 'deliveries', 'checklistItems', 'tasks'];
+const NODE_COLLECTIONS = ['departmentProgress', 'deliveries', 'checklistItems', 'notes', 'tasks'];
 
 function pickProjectKey({ pickDocument }) {
   return { projectId: pickDocument('projects').id };

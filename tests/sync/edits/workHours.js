@@ -7,8 +7,8 @@ function buildNewKey({ pickDocument, createId }) {
   return { projectId: pickDocument('projects').id, entryId: createId() };
 }
 
-function pickEntryKey({ pickDocument }) {
-  const { id, projectId } = pickDocument('workHours');
+function pickEntryKey({ pickDocument }, isCandidate) {
+  const { id, projectId } = pickDocument('workHours', isCandidate);
   return { projectId, entryId: id };
 }
 
@@ -27,7 +27,7 @@ function listEntriesPerMember(server) {
 
 export const edits = {
   startTimer: context => ({ ...buildNewKey(context), note: 'Grade' }),
-  stopTimer: pickEntryKey,
+  stopTimer: context => pickEntryKey(context, entry => entry.running),
   createHours: context => ({
     ...buildNewKey(context),
     ...pickFields(context),

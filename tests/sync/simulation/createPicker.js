@@ -1,7 +1,18 @@
+import fc from 'fast-check';
+import { sortBy } from '../../../functions/domain/arrays.js';
 import { selectMember } from '../../../src/store/members/selectors.js';
 import { selectAllDocuments } from '../../../src/store/sync/selectors.js';
 
 export class EmptyPickError extends Error {}
+
+export const integersArbitrary = fc.array(fc.noBias(fc.nat(1000000)), {
+  minLength: 12,
+  maxLength: 12,
+});
+
+export function createIntegers(seed) {
+  return fc.sample(integersArbitrary, { seed, numRuns: 1 })[0];
+}
 
 /** The context of a payload generator. Every choice comes from `integers`, so a seed repeats it. */
 export function createPicker(state, integers, createId) {
@@ -20,7 +31,12 @@ export function createPicker(state, integers, createId) {
     return items[pickInteger(0, items.length - 1)];
   }
 
-  const pickDocument = collection => pickOne(selectAllDocuments(state, collection));
+  // The cache's order depends on timing, which must not change what a seed picks.
+  function pickDocument(collection, isCandidate = () => true) {
+    const documents = selectAllDocuments(state, collection).filter(isCandidate);
+    return pickOne(sortBy(documents, document => document.id));
+  }
+
   return {
     pickInteger,
     pickOne,

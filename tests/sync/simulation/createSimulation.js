@@ -1,89 +1,48 @@
-import { buildProjectPayload } from '../../../dev/studio/builders.js';
-import { SECTIONS } from '../../../functions/domain/permissions.js';
 import { Refusal } from '../../../functions/domain/Refusal.js';
-import { selectProjects } from '../../../src/store/projects/selectors.js';
-import { isSilentEntry } from '../../../src/store/sync/outboxSlice.js';
 import { retryEntry } from '../../../src/store/sync/thunks.js';
 import { createMemoryServer } from '../../support/memory/createMemoryServer.js';
 import { createTestClient, flushPromises, settleTimers } from '../createTestClient.js';
 import { createPicker, EmptyPickError } from './createPicker.js';
 import { edits } from './loadEdits.js';
 import { observeServer } from './observeServer.js';
+import { selectScreenRequests } from './selectScreenRequests.js';
 
-export const PROJECT_IDS = ['alpha', 'beta'];
-export const DELTA_COLLECTIONS = [
-  'nodes',
-  'tasks',
-  'deliveries',
-  'departmentProgress',
-  'checklistItems',
-  'notes',
-  'dataAssets',
-  'messages',
-];
-export const SNAPSHOT_COLLECTIONS = [
-  'resources',
-  'busyIntervals',
-  'bookings',
-  'workHours',
-  'logEntries',
-  'supportTickets',
-  'shortlists',
-  'newsItems',
-];
+export const USER_IDS = ['admin', 'coordinator', 'member'];
 
-async function addUsers(server) {
-  const access = { sections: SECTIONS, projectIds: PROJECT_IDS };
-  const users = [
-    await server.addMember({ uid: 'admin', role: 'admin' }),
-    await server.addMember({ uid: 'coordinator', role: 'coordinator', ...access }),
-    await server.addMember({ uid: 'member', role: 'member', ...access }),
-  ];
-  for (const projectId of PROJECT_IDS) {
-    await users[0].applyMutation('createProject', buildProjectPayload({ projectId }));
-    await server.writeDocument('projects', {
-      id: projectId,
-      projectId,
-      memberIds: users.map(user => user.uid),
-    });
-  }
-  await server.writeDocument('newsItems', {
-    id: 'news',
-    title: 'Kaveri Road wraps',
-    description: '',
-    url: 'https://news.example/1',
-    source: 'Reel Daily',
-    language: 'Tamil',
-    stage: 'post_production',
-    filmTitle: null,
-    publishedAt: Date.now(),
-  });
-  return users;
-}
+// A user repeats an edit that the form refuses, with other values.
+const MAX_ATTEMPT_COUNT = 4;
 
-/** Three clients on one server, and the steps that a random sequence can take with them. */
-export async function createSimulation() {
+/** Three clients on a server that holds `records`, and the steps that a sequence can take with them. */
+export async function createSimulation(records, { idPrefix = 'id' } = {}) {
   const server = observeServer(createMemoryServer());
+  server.storeDocuments(records);
   const clients = [];
-  for (const user of await addUsers(server)) {
-    clients.push(await createTestClient(server, user));
+  for (const uid of USER_IDS) {
+    clients.push(await createTestClient(server, { uid }));
   }
   const acceptedEdits = [];
   const closeScreensByClient = new Map();
   let idCount = 0;
 
-  /** Subscribes to everything that some screen shows, in place of the client's earlier screens. */
-  async function openScreens(client) {
-    const projectIds = selectProjects(client.getState()).map(project => project.id);
-    const requests = [
-      ...DELTA_COLLECTIONS.map(collection => ({ collection, mode: 'delta', projectIds })),
-      ...SNAPSHOT_COLLECTIONS.map(collection => ({ collection, mode: 'snapshot' })),
-    ];
+  function closeScreens(client) {
     closeScreensByClient.get(client)?.();
-    const unsubscribeFunctions = requests.map(client.getEngine().subscriptions.subscribe);
-    closeScreensByClient.set(client, () =>
-      unsubscribeFunctions.forEach(unsubscribe => unsubscribe()),
-    );
+    closeScreensByClient.delete(client);
+  }
+
+  /** Subscribes to everything that some screen shows, and follows the user's access as screens do. */
+  async function openScreens(client) {
+    closeScreens(client);
+    const { subscriptions, watchState } = client.getEngine();
+    let unsubscribeFunctions = [];
+    const replaceRequests = requests => {
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      unsubscribeFunctions = requests.map(subscriptions.subscribe);
+    };
+    const stopWatching = watchState(selectScreenRequests, replaceRequests);
+    closeScreensByClient.set(client, () => {
+      stopWatching();
+      replaceRequests([]);
+    });
     await flushPromises();
   }
 
@@ -97,16 +56,19 @@ export async function createSimulation() {
     }
   }
 
-  function submitEdit(client, { name, integers }) {
-    const picker = createPicker(client.getState(), integers, () => `id${(idCount += 1)}`);
-    return ignoreRefusal(async () => {
-      const earlierIds = client.getEntries().map(entry => entry.id);
-      await client.submit(name, edits[name](picker));
+  /** Returns the entry that the edit queued, or null. */
+  async function submitEdit(client, { name, integers }) {
+    const picker = createPicker(client.getState(), integers, () => `${idPrefix}${(idCount += 1)}`);
+    const earlierIds = client.getEntries().map(entry => entry.id);
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+      await ignoreRefusal(() => client.submit(name, edits[name](picker)));
       const entry = client.getEntries().find(({ id }) => !earlierIds.includes(id));
-      if (entry && !isSilentEntry(entry)) {
+      if (entry) {
         acceptedEdits.push({ client, entry, mutationIds: new Set([entry.mutationId]) });
+        return entry;
       }
-    });
+    }
+    return null;
   }
 
   function retryFirstRefused(client) {
@@ -120,14 +82,20 @@ export async function createSimulation() {
     );
   }
 
+  function freeStorage(client) {
+    client.phone.storage.isFull = false;
+  }
+
   const stepRunners = {
     edit: submitEdit,
     retry: retryFirstRefused,
     openScreens,
-    closeScreens: client => closeScreensByClient.get(client)?.(),
+    closeScreens,
     disconnect: client => client.phone.setOnline(false),
     connect: client => client.phone.setOnline(true),
     loseResponse: client => Object.assign(client.phone.network, { shouldLoseNextResponse: true }),
+    fillStorage: client => Object.assign(client.phone.storage, { isFull: true }),
+    freeStorage,
     failTransaction: () => server.failNextTransaction(),
     restart: client => client.restart().then(() => openScreens(client)),
     changeAccess: ({ user }, { access }) =>
@@ -144,6 +112,7 @@ export async function createSimulation() {
   }
 
   async function settle() {
+    clients.forEach(freeStorage);
     clients.forEach(client => client.phone.setOnline(true));
     await settleTimers();
     for (const client of clients) {
@@ -159,6 +128,7 @@ export async function createSimulation() {
     server,
     clients,
     acceptedEdits,
+    submitEdit,
     runStep,
     settle,
     stop: () => Promise.all(clients.map(client => client.stop())),

@@ -1,6 +1,7 @@
 /** Wraps a memory server to count how often each `mutationId` is applied, and to inject failures. */
 export function observeServer(server) {
   const appliedCounts = new Map();
+  const effectiveIds = new Set();
   const unexpectedErrors = [];
   let shouldFail = false;
 
@@ -8,6 +9,9 @@ export function observeServer(server) {
     const isAppliedOutcome = collection === 'mutationOutcomes' && !document.refusal;
     const mutationId = isAppliedOutcome ? document.id.split('_').at(-1) : document.mutationId;
     appliedCounts.set(mutationId, (appliedCounts.get(mutationId) ?? 0) + 1);
+    if (document.keys?.length !== 0) {
+      effectiveIds.add(mutationId);
+    }
   }
 
   function runTransaction(callback) {
@@ -39,6 +43,7 @@ export function observeServer(server) {
     runTransaction,
     unexpectedErrors,
     getAppliedCount: mutationId => appliedCounts.get(mutationId) ?? 0,
+    hasChangedDocuments: mutationId => effectiveIds.has(mutationId),
     failNextTransaction: () => {
       shouldFail = true;
     },
