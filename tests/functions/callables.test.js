@@ -6,6 +6,7 @@ import { mutations } from '../../functions/domain/mutations.js';
 import { commands } from '../../functions/src/commands.js';
 import { getDocumentReference } from '../../functions/src/documents.js';
 import { createClient, signInClient } from '../support/client.js';
+import { readStudioDocuments } from './faults/readStudioDocuments.js';
 
 let studio;
 const clients = { signedOut: createClient() };
@@ -68,13 +69,18 @@ describe('commands', () => {
     );
   });
 
-  test.each(Object.keys(commands))('%s refuses malformed payloads', async name => {
-    for (const payload of listMalformedPayloads(commands[name].schema)) {
-      await expect(clients.admin.runCommand(name, payload)).rejects.toMatchObject({
-        code: 'invalid',
-      });
-    }
-  });
+  test.each(Object.keys(commands))(
+    '%s refuses malformed payloads and writes nothing',
+    async name => {
+      const documents = await readStudioDocuments(studio);
+      for (const payload of listMalformedPayloads(commands[name].schema)) {
+        await expect(clients.admin.runCommand(name, payload)).rejects.toMatchObject({
+          code: 'invalid',
+        });
+      }
+      expect(await readStudioDocuments(studio)).toEqual(documents);
+    },
+  );
 
   test.each(['unknownCommand', 'constructor'])('refuses the name %s', name =>
     expect(clients.admin.runCommand(name)).rejects.toMatchObject({ code: 'invalid' }),
@@ -82,14 +88,19 @@ describe('commands', () => {
 });
 
 describe('applyMutations', () => {
-  test.each(Object.keys(mutations))('%s refuses malformed payloads', async name => {
-    const results = await applyRequests(
-      listMalformedPayloads(mutations[name].schema).map(payload =>
-        buildMutationRequest(name, payload),
-      ),
-    );
-    expect(new Set(results.map(result => result.refusal?.code))).toEqual(new Set(['invalid']));
-  });
+  test.each(Object.keys(mutations))(
+    '%s refuses malformed payloads and writes nothing',
+    async name => {
+      const documents = await readStudioDocuments(studio);
+      const results = await applyRequests(
+        listMalformedPayloads(mutations[name].schema).map(payload =>
+          buildMutationRequest(name, payload),
+        ),
+      );
+      expect(new Set(results.map(result => result.refusal?.code))).toEqual(new Set(['invalid']));
+      expect(await readStudioDocuments(studio)).toEqual(documents);
+    },
+  );
 
   test('refuses a batch above the limit', async () => {
     const requests = Array.from({ length: MAX_BATCH_SIZE + 1 }, () =>
