@@ -4,6 +4,7 @@ import { isLiveDocument } from '../../functions/domain/changes.js';
 import { canReadDocument } from '../../functions/domain/collections.js';
 import { mutations } from '../../functions/domain/mutations.js';
 import { SECTIONS } from '../../functions/domain/permissions.js';
+import { createStorageRefusal } from '../../src/store/errors.js';
 import { isSilentEntry } from '../../src/store/sync/outboxSlice.js';
 import { selectAllDocuments } from '../../src/store/sync/selectors.js';
 import { STORAGE_FULL_MESSAGE } from '../support/memory/createMemoryStorage.js';
@@ -17,6 +18,7 @@ const SEED = Number(process.env.SYNC_SEED ?? 20270111);
 // A full storage, and a restart in the middle of a write.
 const INJECTED_ERROR_MESSAGES = [
   STORAGE_FULL_MESSAGE,
+  createStorageRefusal().message,
   'storage was written after the sync engine closed',
 ];
 const MIN_APPLIED_COUNT = 5;
