@@ -20,7 +20,8 @@ if (missingNames.length > 0) {
 const { region, ...options } = appConfig.firebase;
 const firebase = initializeFirebase({
   options,
-  region,
+  // React Native's URL class accepts any string, so the SDK would take a bare region for a domain.
+  region: `https://${region}-${options.projectId}.cloudfunctions.net`,
   authPersistence: createAuthPersistence(keychainStorage),
 });
 
