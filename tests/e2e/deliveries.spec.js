@@ -59,6 +59,16 @@ test('a delivery goes from the form to accepted, and is redelivered', async ({
   ]);
 });
 
+test('a delivery leads to the deliveries of its project', async ({ studio, openDevice }) => {
+  const { id: projectId } = await addProject(studio, { name: 'Kaveri Road' });
+  await addDelivery(studio.admin, projectId, { deliveryId: 'master' });
+  const page = await openDevice(studio.admin, `/projects/${projectId}/deliveries/master`);
+
+  await tapButton(page, /^Kaveri Road/);
+
+  await expect(getVisibleText(page, '0 of 1 accepted')).toBeVisible();
+});
+
 test('a delivery is edited and deleted', async ({ studio, openDevice }) => {
   const project = await addProject(studio);
   await addDelivery(studio.admin, project.id);

@@ -140,6 +140,30 @@ test('the first branch moves the progress into Main, and deleting it recomputes 
   await expectProgress(page, 'Project progress', 40);
 });
 
+test('the Checklists tab of a project leads to the checklist of an episode', async ({
+  studio,
+  openDevice,
+}) => {
+  const { id: projectId } = await addProject(studio);
+  await studio.admin.applyMutation('createNodes', {
+    projectId,
+    type: 'episode',
+    parentId: null,
+    nodes: [{ nodeId: 'pilot', title: 'Pilot', number: 1, dueDate: null }],
+  });
+  await studio.admin.applyMutation('createChecklistItems', {
+    projectId,
+    nodeId: 'pilot',
+    idPrefix: 'item',
+    texts: ['Picture lock'],
+  });
+  const page = await openDevice(studio.admin, `/projects/${projectId}/Checklists`);
+
+  await tapButton(page, 'Pilot 0 of 1 done');
+
+  await expect(page.getByRole('checkbox', { name: 'Picture lock' })).toBeVisible();
+});
+
 test('a ticked item shows its ticker and a note shows its text to the team', async ({
   studio,
   openDevice,

@@ -38,7 +38,7 @@ const MemberForm = ({ member, navigation }) => {
     });
     if (isConfirmed) {
       await dispatch(runRecordCommand('removeMember', { uid }));
-      showToast(`${displayName} was removed.`);
+      showToast(`${displayName} was removed`);
       navigation.goBack();
     }
   };

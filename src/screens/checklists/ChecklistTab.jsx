@@ -16,12 +16,16 @@ import { useProjectRecords } from '../../store/projects/useProjectRecords';
 import { submitMutation } from '../../store/sync/thunks';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistSummary } from './ChecklistSummary';
+import { NodeChecklistRow } from './NodeChecklistRow';
+import { useNodeChecklists } from './useNodeChecklists';
 
 export const ChecklistTab = ({ projectId, nodeId }) => {
   const dispatch = useDispatch();
   const applyMutation = useMutation();
   const status = useProjectRecords(projectId, 'checklistItems');
   const items = useSelector(state => selectChecklistItems(state, projectId, nodeId));
+  const nodeChecklists = useNodeChecklists(projectId, nodeId);
+  const rows = [...items, ...nodeChecklists];
   const canManage = useSelector(state => selectCanManageProject(state, projectId));
   const [newIdPrefix, setNewIdPrefix] = useState(null);
   const [menuItem, setMenuItem] = useState(null);
@@ -38,12 +42,17 @@ export const ChecklistTab = ({ projectId, nodeId }) => {
   return (
     <>
       <List
-        items={items}
+        items={rows}
+        getItemType={row => (row.node ? 'node' : 'item')}
         hasGaps={false}
         header={items.length > 0 && <ChecklistSummary items={items} />}
-        renderItem={({ item }) => (
-          <ChecklistRow item={item} onOpenMenu={canManage && (() => setMenuItem(item))} />
-        )}
+        renderItem={({ item, index }) =>
+          item.node ? (
+            <NodeChecklistRow {...item} isFirst={index === items.length} />
+          ) : (
+            <ChecklistRow item={item} onOpenMenu={canManage && (() => setMenuItem(item))} />
+          )
+        }
         placeholder={
           <Placeholder
             status={status}
@@ -54,7 +63,7 @@ export const ChecklistTab = ({ projectId, nodeId }) => {
           />
         }
       />
-      {canManage && (items.length > 0 || status !== 'ready') && <AddButton {...addAction} />}
+      {canManage && (rows.length > 0 || status !== 'ready') && <AddButton {...addAction} />}
       {newIdPrefix && (
         <TextFormSheet
           title="Add checklist items"

@@ -29,7 +29,7 @@ export const ProfileCard = () => {
   const changePhoto = async () => {
     const [photoKey] = await photoPicker.pickPhotos();
     if (photoKey) {
-      await dispatch(setProfilePhoto(photoKey)).then(() => showToast('Photo updated.'), showError);
+      await dispatch(setProfilePhoto(photoKey)).then(() => showToast('Photo updated'), showError);
     }
   };
 

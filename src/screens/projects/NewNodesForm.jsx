@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { formatCount } from '@postreel/functions/domain/format';
 import { createId } from '@postreel/functions/domain/ids';
 import { buildNewNodes, newNodesFormSchema } from '@postreel/functions/domain/projects/nodeForm';
 import { getNextEpisodeNumber } from '@postreel/functions/domain/projects/nodes';
@@ -10,6 +11,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { getLabelOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { showToast } from '../../components/toasts';
 import { selectSortedNodes } from '../../store/projects/nodeSelectors';
 import { selectProgressTable } from '../../store/projects/progressSelectors';
 import { submitMutation } from '../../store/sync/thunks';
@@ -64,6 +66,7 @@ export const NewNodesForm = ({ project, initialParentId, type }) => {
     };
     await dispatch(submitMutation('createNodes', payload));
     navigation.goBack();
+    showToast(`${formatCount(payload.nodes.length, type)} added`);
   }
 
   const suggestNumber = nextParentId => {

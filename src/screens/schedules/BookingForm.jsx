@@ -6,7 +6,7 @@ import { formatInterval } from '@postreel/functions/domain/schedules/describeBoo
 import { FormScreen } from '../../components/form/FormScreen';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { Notice } from '../../components/Notice';
-import { showError } from '../../components/toasts';
+import { showError, showToast } from '../../components/toasts';
 import {
   bookingValuesSchema,
   getBookingFields,
@@ -63,6 +63,7 @@ export const BookingForm = ({ booking, refusedEntry, defaultValues }) => {
         dispatch(discardEntry(refusedEntry.id)).catch(showError);
       }
       navigation.goBack();
+      showToast('Booking saved');
     },
   });
   useAvailabilitySubscription(form.control);

@@ -55,7 +55,9 @@ export const TaskCard = memo(({ task, isInProject }) => {
           <Text variant="caption" color="muted" numberOfLines={1} className="max-w-full pr-0.5">
             {subtitle}
           </Text>
-          <TaskPills task={task} isInList />
+          <View className="max-w-full flex-row flex-wrap items-center gap-1.5">
+            <TaskPills task={task} isInList />
+          </View>
         </View>
       </Touchable>
       {isOpen && canSetStatus && (

@@ -10,6 +10,7 @@ import { useProjectOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
+import { showToast } from '../../components/toasts';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectDocument } from '../../store/sync/selectors';
 import { submitMutation } from '../../store/sync/thunks';
@@ -38,6 +39,7 @@ export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
     onSubmit: async (values, fields) => {
       if (isNew) {
         await dispatch(submitMutation('createLogEntry', { entryId, ...values }));
+        showToast('Added to the Team Log');
       } else if (Object.keys(fields).length > 0) {
         const payload = { projectId: values.projectId, entryId, fields };
         await dispatch(submitMutation('updateLogEntry', payload));

@@ -96,6 +96,7 @@ export const scenes = [
     readyText: /Show LUT/,
   },
   { name: 'checklist', path: `${EPISODE_PATH}&tab=Checklists`, readyText: 'Picture lock' },
+  { name: 'checklists', path: `${SERIES_PATH}/Checklists`, readyText: '3 of 5 done' },
   { name: 'team', path: `${SERIES_PATH}/team`, readyText: /Leads Edit/ },
   {
     name: 'form',
