@@ -7,6 +7,7 @@ import { DEMO_PEOPLE } from './people.js';
 import { seedChat } from './seedChat.js';
 import { seedDataCentre } from './seedDataCentre.js';
 import { seedDeliveries } from './seedDeliveries.js';
+import { seedNews } from './seedNews.js';
 import { seedProgress } from './seedProgress.js';
 import { seedSchedules } from './seedSchedules.js';
 import { seedTasks } from './seedTasks.js';
@@ -99,4 +100,5 @@ export async function seedDemoStudio() {
   await seedSchedules(demo);
   await seedWorkHours(demo);
   await seedDataCentre(demo);
+  await seedNews();
 }

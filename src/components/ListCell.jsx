@@ -1,17 +1,20 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-/** A `CellRendererComponent`. FlashList throws on a layout event that arrives after its row's removal. */
+/**
+ * A `CellRendererComponent`. FlashList throws on a layout event for an index that it no longer has,
+ * so a late event goes to the cell's current `onLayout`, or nowhere once the cell is removed.
+ */
 export const ListCell = ({ ref, style, onLayout, children }) => {
-  const isMountedRef = useRef(false);
+  const onLayoutRef = useRef(null);
   useLayoutEffect(() => {
-    isMountedRef.current = true;
+    onLayoutRef.current = onLayout;
     return () => {
-      isMountedRef.current = false;
+      onLayoutRef.current = null;
     };
-  }, []);
+  }, [onLayout]);
   return (
-    <View ref={ref} style={style} onLayout={event => isMountedRef.current && onLayout(event)}>
+    <View ref={ref} style={style} onLayout={event => onLayoutRef.current?.(event)}>
       {children}
     </View>
   );

@@ -34,7 +34,7 @@ export function createScenePages(browser, onPageError) {
   }
 
   async function open({ path = '/', user = 'meera', changesDevice, ...scene }) {
-    if (sharedUserKey && user === sharedUserKey) {
+    if (sharedUserKey && user === sharedUserKey && !changesDevice) {
       await page.evaluate(() => window.endPreviewListeners());
       await page.goto(path);
     } else {

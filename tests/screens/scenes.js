@@ -9,7 +9,8 @@ function getUserSortKey({ user = 'meera' }) {
  * A scene is `{ name, path?, user?, prepare?, changesDevice?, readyText }`. `user` is a key of
  * `DEMO_PEOPLE` (default `meera`), null for signed out, or an async function that returns a user.
  * `prepare(page)` reaches the state without changing the demo studio; if it changes what the device
- * stores, set `changesDevice`. `readyText` shows once the scene is drawn. The result is grouped by user.
+ * stores or its network, `changesDevice` gives the scene its own device.
+ * `readyText` shows once the scene is drawn. The result is grouped by user.
  */
 export async function loadScenes() {
   const fileNames = fs.readdirSync(new URL('scenes', import.meta.url));

@@ -2,7 +2,8 @@ import { addProject, getRelativeDate } from '../../dev/studio/addProject.js';
 import { createStudio } from '../../dev/studio/createStudio.js';
 import { addTask } from './tasks.js';
 
-const TAMIL_TITLE = 'பொன்னியின் செல்வன் தமிழ் டப்பிங் '.repeat(3).slice(0, 80);
+// Chromium picks the fallback font by the first letter, and picks one without Tamil for some.
+const TAMIL_TITLE = 'மழைக்கால நாடாக்கள் தமிழ் டப்பிங் '.repeat(3).slice(0, 80);
 
 /** An admin whose recent project and overdue task each have an 80-character Tamil title. */
 export async function createUserWithLongTitles() {
