@@ -2,7 +2,7 @@ import { firestore } from './firebase.js';
 import { hashKey } from './hashKey.js';
 
 // Longer than a trigger's timeout, so that a lease ends only after its holder has stopped.
-const LEASE_MS = 2 * 60 * 1000;
+const LEASE_MS = 5 * 60 * 1000;
 // Longer than the period in which Cloud Functions redelivers an event.
 const RETENTION_MS = 8 * 24 * 60 * 60 * 1000;
 

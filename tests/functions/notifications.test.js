@@ -2,6 +2,7 @@ import { createStudio } from '../../dev/studio/createStudio.js';
 import { createId } from '../../functions/domain/ids.js';
 import { pushNotification } from '../../functions/src/notifications/pushNotification.js';
 import { sendMailDigests } from '../../functions/src/notifications/sendMailDigests.js';
+import { createNotificationTriggers } from '../../functions/src/notifications/triggers.js';
 import { createFirestorePushGateway } from '../../functions/src/push/createFirestorePushGateway.js';
 import { signInClient } from '../support/client.js';
 import { addRecipient, addTaskNotification } from '../support/notifications.js';
@@ -164,6 +165,17 @@ describe('with a recipient', () => {
       const [{ subject, text }] = await runDigest();
       expect(subject).toBe('21 unread notifications in Postreel');
       expect(text.match(/Conform reel 2/g)).toHaveLength(20);
+    });
+
+    test('mails once if a schedule event arrives twice at once', async () => {
+      await addOldNotification();
+      const sendMail = vi.fn();
+      const trigger = createNotificationTriggers({ mailer: { sendMail } }).sendMailDigests;
+      const event = { scheduleTime: new Date().toISOString() };
+      await Promise.allSettled([trigger.run(event), trigger.run(event)]);
+      expect(sendMail.mock.calls.filter(([{ to }]) => to === context.recipient.email)).toHaveLength(
+        1,
+      );
     });
 
     test('mails a notification once', async () => {
