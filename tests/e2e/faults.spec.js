@@ -116,6 +116,25 @@ test('refreshes an ID token that expired with a full queue, and drops nothing', 
   await expect.poll(() => listStatusChanges(studio)).toHaveLength(3);
 });
 
+test('refreshes an ID token that only the server knows to be expired', async ({
+  studio,
+  tasksPage: page,
+}) => {
+  // The Functions emulator does not check a token's expiry, so its answer is replaced.
+  let isTokenExpired = true;
+  page.on('response', response => {
+    isTokenExpired &&= !response.url().includes('securetoken');
+  });
+  const json = { error: { status: 'UNAUTHENTICATED', message: 'Unauthenticated' } };
+  await page.route(/applyMutations/, route =>
+    isTokenExpired ? route.fulfill({ status: 401, json }) : route.continue(),
+  );
+
+  await tickTask(page, 'Grade');
+
+  await expect.poll(() => listStatusChanges(studio)).toHaveLength(1);
+});
+
 test.describe('with full storage', () => {
   test('a form shows the error and keeps its text', async ({ studio, project, openDevice }) => {
     const page = await openDevice(studio.admin, `/projects/${project.id}?tab=Notes`);

@@ -4,7 +4,11 @@ import { buildMessage } from '../../dev/studio/messageBuilders.js';
 import { createId } from '../../functions/domain/ids.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { getDocumentReference } from '../../functions/src/documents.js';
+import { sendMailDigests } from '../../functions/src/notifications/sendMailDigests.js';
 import { addRecipient, addTaskNotification } from '../support/notifications.js';
+
+// A real run would mail the notifications of the tests that run beside this file.
+vi.mock('../../functions/src/notifications/sendMailDigests.js');
 
 const gateways = {
   mailer: { sendMail: vi.fn() },
@@ -74,4 +78,10 @@ test('a ticket event that is delivered twice sends one mail', async () => {
   await deliverTwice(triggers.mailSupportTicket, buildCreationEvent(ticket));
 
   expect(gateways.mailer.sendMail).toHaveBeenCalledOnce();
+});
+
+test('a digest schedule event that is delivered twice starts one run', async () => {
+  await deliverTwice(triggers.sendMailDigests, { scheduleTime: new Date().toISOString() });
+
+  expect(sendMailDigests).toHaveBeenCalledOnce();
 });

@@ -12,6 +12,7 @@ import { useConfirm } from '../../components/sheets/SheetProvider';
 import { Text } from '../../components/Text';
 import { showError } from '../../components/toasts';
 import { selectToday } from '../../store/clock/clockSlice';
+import { selectSummaryText } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
 import { discardEntry, retryEntry } from '../../store/sync/thunks';
 import { formatInstant } from '../../utils/formatInstant';
@@ -40,6 +41,7 @@ export const OutboxEntryCard = ({ entry }) => {
   const confirm = useConfirm();
   const today = useSelector(selectToday);
   const project = useSelector(state => selectProject(state, entry.payload.projectId));
+  const summary = useSelector(state => selectSummaryText(state, entry.summary));
   const { title, fields, editRouteName } = getMutation(entry.name).describe(entry.payload, entry);
   const isRefused = entry.status === 'refused';
 
@@ -60,7 +62,7 @@ export const OutboxEntryCard = ({ entry }) => {
         </View>
         <Pill label={isRefused ? 'Not saved' : 'Waiting'} tone={isRefused ? 'danger' : 'warning'} />
       </View>
-      {entry.summary && <Text variant="caption">{`You ${entry.summary}.`}</Text>}
+      {summary && <Text variant="caption">{`You ${summary}.`}</Text>}
       {Object.entries(fields)
         .filter(([, value]) => value || value === 0)
         .map(([label, value]) => (

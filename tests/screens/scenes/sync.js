@@ -10,6 +10,7 @@ function buildNotesScene({ prepare, ...scene }) {
   let studio;
   return {
     ...scene,
+    changesDevice: true,
     path: `/projects/${projectId}?tab=Notes`,
     async user() {
       studio = await createStudio();
@@ -24,6 +25,7 @@ function buildNotesScene({ prepare, ...scene }) {
 function buildUnloadedScene({ breakConnection, ...scene }) {
   return {
     ...scene,
+    changesDevice: true,
     async prepare(page) {
       await openTab(page, 'Profile');
       await breakConnection(page);
