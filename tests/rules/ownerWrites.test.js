@@ -229,6 +229,13 @@ describe.each(Object.entries(COLLECTIONS))(
       );
     });
 
+    if (getId === getPerProjectId) {
+      test('denies a creation in a project that does not exist', async () => {
+        const document = buildDocument('admin', { id: 'admin_missing', projectId: 'missing' });
+        expect(await isAllowed(createDocument(rules.databases.admin, document))).toBe(false);
+      });
+    }
+
     if (name === 'receipts') {
       test('denies a position that moves back', async () => {
         const document = await seedDocument('member');
