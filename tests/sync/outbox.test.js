@@ -171,3 +171,20 @@ describe('when a project is refused and a note depends on it', () => {
     expect(listRefusedEntries().map(entry => entry.name)).toEqual(['createNote']);
   });
 });
+
+test('retries a refused edit of a note that the cache no longer holds', async () => {
+  const setProjectIds = projectIds =>
+    server.writeDocument('members', { id: client.user.uid, projectIds }).then(settleTimers);
+  await client.submit('createNote', buildNote());
+  await flushPromises();
+  client.phone.setOnline(false);
+  await client.submit('updateNote', { projectId: 'alpha', noteId: 'note', body: 'Lock reel 5' });
+  await setProjectIds([]);
+  await reconnect();
+  await setProjectIds(['alpha']);
+
+  await client.dispatch(retryEntry(listRefusedEntries()[0].id));
+  await settleTimers();
+
+  expect(server.readDocument('notes', 'note')).toMatchObject({ body: 'Lock reel 5' });
+});

@@ -15,6 +15,7 @@ import {
 import { chooseLane, listSupersededEntries } from './lanes';
 import { hasTimeout, isTimedOut } from './messageTimeout';
 import { isRepeatedCreate, previewMutation } from './previewMutation';
+import { isOwnerEntry } from './writeOwnerEntry';
 
 const ATTEMPT_RENEWAL_INTERVAL_MS = 1000;
 const DEPENDENCY_REFUSAL = new Refusal(
@@ -152,7 +153,9 @@ export function createOutbox(context) {
     for (const entry of listWithDependents(entryId).filter(({ status }) => status !== 'pending')) {
       try {
         const preview = await previewMutation(context, getEntryRequest(entry));
-        await writeEntries([buildPendingEntry({ ...entry, ...preview })]);
+        // After a cache miss the server decides, but only the phone can write an owner's document.
+        const keepsChanges = preview.changes.length === 0 && isOwnerEntry(entry);
+        await writeEntries([buildPendingEntry(keepsChanges ? entry : { ...entry, ...preview })]);
       } catch (error) {
         if (!(error instanceof Refusal) || (entry.id === entryId && entry.status === 'refused')) {
           throw error;
