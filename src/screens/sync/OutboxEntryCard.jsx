@@ -17,6 +17,7 @@ import { selectProject } from '../../store/projects/selectors';
 import { discardEntry, retryEntry } from '../../store/sync/thunks';
 import { formatInstant } from '../../utils/formatInstant';
 
+const TIMEOUT_MESSAGE = 'This couldn’t be sent. Check your connection and try again.';
 const DISCARD_QUESTION = {
   title: 'Discard this change?',
   message: 'What you entered will be removed from this phone.',
@@ -43,7 +44,7 @@ export const OutboxEntryCard = ({ entry }) => {
   const project = useSelector(state => selectProject(state, entry.payload.projectId));
   const summary = useSelector(state => selectSummaryText(state, entry.summary));
   const { title, fields, editRouteName } = getMutation(entry.name).describe(entry.payload, entry);
-  const isRefused = entry.status === 'refused';
+  const isUnsaved = entry.status !== 'pending';
 
   const handleDiscard = async () => {
     if (await confirm(DISCARD_QUESTION)) {
@@ -60,7 +61,7 @@ export const OutboxEntryCard = ({ entry }) => {
             {joinParts(project?.name, formatInstant(entry.occurredAt, today))}
           </Text>
         </View>
-        <Pill label={isRefused ? 'Not saved' : 'Waiting'} tone={isRefused ? 'danger' : 'warning'} />
+        <Pill label={isUnsaved ? 'Not saved' : 'Waiting'} tone={isUnsaved ? 'danger' : 'warning'} />
       </View>
       {summary && <Text variant="caption">{`You ${summary}.`}</Text>}
       {Object.entries(fields)
@@ -68,9 +69,13 @@ export const OutboxEntryCard = ({ entry }) => {
         .map(([label, value]) => (
           <EnteredValue key={label} label={label} value={value} />
         ))}
-      {isRefused && (
+      {isUnsaved && (
         <>
-          <Notice tone="danger" icon="error-outline" message={entry.refusal.message} />
+          <Notice
+            tone="danger"
+            icon="error-outline"
+            message={entry.refusal?.message ?? TIMEOUT_MESSAGE}
+          />
           <View className="-mb-2 flex-row gap-5">
             <Button
               variant="link"
