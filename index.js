@@ -21,7 +21,7 @@ const { region, ...options } = appConfig.firebase;
 const firebase = initializeFirebase({
   options,
   // React Native's URL class accepts any string, so the SDK would take a bare region for a domain.
-  region: `https://${region}-${options.projectId}.cloudfunctions.net`,
+  functionsUrl: `https://${region}-${options.projectId}.cloudfunctions.net`,
   authPersistence: createAuthPersistence(keychainStorage),
 });
 

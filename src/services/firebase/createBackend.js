@@ -10,12 +10,12 @@ import { createDatabase } from './createDatabase';
 const FUNCTION_GROUP = 'api';
 const DEFAULT_TIMEOUT_MS = 30000;
 
-export function initializeFirebase({ options, region, authPersistence }) {
+export function initializeFirebase({ options, functionsUrl, authPersistence }) {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     firestore: initializeFirestore(app, {}),
-    functions: getFunctions(app, region),
+    functions: getFunctions(app, functionsUrl),
   };
 }
 
