@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { getDateAt, MINUTE_MS } from '@postreel/functions/domain/dates';
 
 /** Minutes ahead of UTC in the phone's time zone at `instant`. */
@@ -37,7 +37,7 @@ export const { serverTimeReceived, clockTicked } = clockSlice.actions;
 export const selectLatestServerTime = state => state.clock.latestServerTime;
 /** The current instant, to the minute. */
 export const selectNow = state => state.clock.minuteStart;
-export const selectToday = state => getLocalDate(selectNow(state));
+export const selectToday = createSelector([selectNow], getLocalDate);
 
 /** The phone's clock, corrected by its last known difference from the server's. */
 export function getServerNow(state) {

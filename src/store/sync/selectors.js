@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { applyChange, isLiveDocument } from '@postreel/functions/domain/changes';
 import { groupBy } from '../../utils/arrays';
 import {
@@ -53,12 +54,20 @@ export const selectServerGroups = (state, collection) =>
 export const selectServerGroup = (state, collection, projectId) =>
   selectServerGroups(state, collection)[getGroupId(collection, projectId)] ?? EMPTY_OBJECT;
 
-/** One group's documents by id, with tombstones. */
-export function selectGroup(state, collection, projectId) {
-  const group = selectServerGroup(state, collection, projectId);
-  const changes = selectChangesByGroupKey(state).get(getGroupKey(collection, projectId));
+function getGroup(serverGroups, changesByGroupKey, collection, projectId) {
+  const group = serverGroups[getGroupId(collection, projectId)] ?? EMPTY_OBJECT;
+  const changes = changesByGroupKey.get(getGroupKey(collection, projectId));
   return changes ? applyPendingChanges(group, changes) : group;
 }
+
+/** One group's documents by id, with tombstones. */
+export const selectGroup = (state, collection, projectId) =>
+  getGroup(
+    selectServerGroups(state, collection),
+    selectChangesByGroupKey(state),
+    collection,
+    projectId,
+  );
 
 /** Returns null if the document is deleted or not stored. Small collections need no `projectId`. */
 export function selectDocument(state, collection, id, projectId) {
@@ -89,12 +98,27 @@ const selectGroupIds = createSelector(
   },
 );
 
+const listGroups = weakMapMemoize((serverGroups, changesByGroupKey, collection, projectIds) =>
+  projectIds.map(projectId =>
+    listLiveDocuments(getGroup(serverGroups, changesByGroupKey, collection, projectId)),
+  ),
+);
+
+/** The documents of each of `projectIds`, in order, for a collection that is grouped by project. */
+export const selectDocumentLists = (state, collection, projectIds) =>
+  listGroups(
+    selectServerGroups(state, collection),
+    selectChangesByGroupKey(state),
+    collection,
+    projectIds,
+  );
+
 // Holds a result for each of the few collections that are read across projects at one time.
-const joinLists = lruMemoize((...lists) => lists.flat(), { maxSize: 12 });
+const joinLists = lruMemoize(lists => lists.flat(), { maxSize: 12, equalityCheck: shallowEqual });
 
 /** The documents of several projects, for a collection that is grouped by project. */
 export const selectProjectsDocuments = (state, collection, projectIds) =>
-  joinLists(...projectIds.map(projectId => selectDocuments(state, collection, projectId)));
+  joinLists(selectDocumentLists(state, collection, projectIds));
 
 /** Every loaded document of a collection, those of archived projects included. */
 export const selectAllDocuments = (state, collection) =>

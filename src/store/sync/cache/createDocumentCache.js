@@ -48,9 +48,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
       : [WHOLE_COLLECTION];
     return projectIds
       ? projectIds.map(projectId => getGroupKey(collection, projectId))
-      : groupStore
-          .listGroupKeys()
-          .filter(groupKey => parseGroupKey(groupKey).collection === collection);
+      : groupStore.listGroupKeys().filter(groupKey => groupKey.startsWith(`${collection}/`));
   }
 
   function isQueryLoaded(collection, filters) {

@@ -29,7 +29,8 @@ export function createSubscriptions(context) {
   const registrations = new Set();
   const listeners = new Set();
   const statusObservers = new Set();
-  let statusesByRequest = new WeakMap();
+  // A request stays ready until the user's projects change, and every render asks for its status.
+  let readyRequests = new WeakSet();
   let isReconcileScheduled = false;
   let isClosed = false;
 
@@ -39,7 +40,6 @@ export function createSubscriptions(context) {
   }
 
   function notifyObservers() {
-    statusesByRequest = new WeakMap();
     statusObservers.forEach(notify => notify());
   }
 
@@ -143,10 +143,11 @@ export function createSubscriptions(context) {
 
   /** `restoring` from storage, `loading` for the first time, `failed`, or `ready`. */
   function getStatus(request) {
-    if (!statusesByRequest.has(request)) {
-      statusesByRequest.set(request, computeStatus(request));
+    const status = readyRequests.has(request) ? 'ready' : computeStatus(request);
+    if (status === 'ready') {
+      readyRequests.add(request);
     }
-    return statusesByRequest.get(request);
+    return status;
   }
 
   function observeStatus(notify) {
@@ -160,6 +161,7 @@ export function createSubscriptions(context) {
 
   /** Call this when the projects that the server allows have changed. */
   function refreshTargets() {
+    readyRequests = new WeakSet();
     scheduleReconcile();
     notifyObservers();
   }
