@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { splitIntoChunks } from '../../utils/arrays';
+import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 
 // Each key is a variable of one SQL statement, and SQLite allows 999 up to Android 11.
 const MAX_KEY_COUNT = 900;

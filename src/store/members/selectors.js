@@ -8,8 +8,6 @@ import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
 import { selectPendingEntries } from '../sync/outboxSlice';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 
-export { FORMER_MEMBER_NAME };
-
 // Screens render once more after a sign-out or a removal, before they unmount.
 const MEMBER_WITHOUT_ACCESS = {
   uid: null,

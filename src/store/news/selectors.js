@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { getStartOfDate } from '@postreel/functions/domain/dates';
 import { DIGEST_ID, RETENTION_MS } from '@postreel/functions/domain/news/items';
-import { sortBy } from '../../utils/arrays';
 import { selectToday } from '../clock/clockSlice';
 import { selectDocument, selectDocuments } from '../sync/selectors';
 

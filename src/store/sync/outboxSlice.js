@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { getMutation } from '@postreel/functions/domain/runMutation';
-import { sortBy } from '../../utils/arrays';
 import { syncStopped } from './syncSlice';
 
 function removeEntries(entries, entryIds) {

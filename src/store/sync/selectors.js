@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { groupBy } from '@postreel/functions/domain/arrays';
 import { applyChange, isLiveDocument } from '@postreel/functions/domain/changes';
-import { groupBy } from '../../utils/arrays';
 import {
   getGroupId,
   getGroupKey,

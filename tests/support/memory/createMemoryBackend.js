@@ -1,9 +1,9 @@
+import { sortBy } from '../../../functions/domain/arrays.js';
 import { isLiveDocument } from '../../../functions/domain/changes.js';
 import { canReadDocument, OWNER_FIELDS } from '../../../functions/domain/collections.js';
 import { NO_PROJECT } from '../../../functions/domain/permissions.js';
 import { Refusal } from '../../../functions/domain/Refusal.js';
 import { applyMutationBatch } from '../../../functions/src/mutations/applyMutationBatch.js';
-import { sortBy } from '../../../src/utils/arrays.js';
 import { assertIndexed } from './assertIndexed.js';
 import { createDeniedError, createMemoryListeners } from './createMemoryListeners.js';
 import { cloneJson } from './createMemoryServer.js';

@@ -1,7 +1,7 @@
+import { groupBy } from '../../../functions/domain/arrays.js';
 import { addDays, getDateAt } from '../../../functions/domain/dates.js';
 import { MAX_DAY_MINUTES } from '../../../functions/domain/workHours/schemas.js';
 import { sumMinutesBy } from '../../../functions/domain/workHours/totals.js';
-import { groupBy } from '../../../src/utils/arrays.js';
 
 function buildNewKey({ pickDocument, createId }) {
   return { projectId: pickDocument('projects').id, entryId: createId() };

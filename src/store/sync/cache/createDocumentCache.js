@@ -1,7 +1,7 @@
+import { groupBy } from '@postreel/functions/domain/arrays';
 import { canReadDocument } from '@postreel/functions/domain/collections';
 import { getFilteredProjectIds } from '@postreel/functions/domain/filters';
 import { hasProject, isAccessReduced } from '@postreel/functions/domain/permissions';
-import { groupBy } from '../../../utils/arrays';
 import { createTaskQueue } from '../../../utils/createTaskQueue';
 import { memberReceived, selectServerMember } from '../../session/sessionSlice';
 import { getGroupKey, isGroupedByProject, parseGroupKey, WHOLE_COLLECTION } from '../groups';

@@ -1,4 +1,4 @@
-import { sortBy } from '../../../utils/arrays';
+import { sortBy } from '@postreel/functions/domain/arrays';
 import { groupsReplaced } from '../documentsSlice';
 import { parseGroupKey } from '../groups';
 import { selectServerGroup } from '../selectors';

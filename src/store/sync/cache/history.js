@@ -1,4 +1,4 @@
-import { sortBy } from '../../../utils/arrays';
+import { sortBy } from '@postreel/functions/domain/arrays';
 
 // A history is a project's messages, of which the cache holds only the latest part. Its start is a
 // `createdAt` from which on no message is missing; 0 means that the history is complete.

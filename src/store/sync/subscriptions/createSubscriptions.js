@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy, splitIntoChunks } from '@postreel/functions/domain/arrays';
 import { hasAllProjects, hasProject } from '@postreel/functions/domain/permissions';
-import { groupBy, splitIntoChunks } from '../../../utils/arrays';
 import { selectPendingProjectIds } from '../../members/selectors';
 import { selectServerMember } from '../../session/sessionSlice';
 import { getCursorKey } from '../cache/cursors';
