@@ -83,7 +83,17 @@ function countApplications({ mutationIds }, server) {
   return [...mutationIds].reduce((sum, mutationId) => sum + server.getAppliedCount(mutationId), 0);
 }
 
-function expectAppliedOnceOrListed(edit, server) {
+function isDeletedMessage({ name, payload }, acceptedEdits) {
+  return (
+    name === 'sendMessage' &&
+    acceptedEdits.some(
+      ({ entry }) =>
+        entry.name === 'deleteMessage' && entry.payload.messageId === payload.messageId,
+    )
+  );
+}
+
+function expectAppliedOnceOrListed(edit, { server, acceptedEdits }) {
   const { client, entry } = edit;
   const appliedCount = countApplications(edit, server);
   const isListed = client
@@ -96,7 +106,11 @@ function expectAppliedOnceOrListed(edit, server) {
     !isLiveDocument(server.readDocument(entry.changes[0].collection, entry.changes[0].id));
   expect(appliedCount, `applications of ${entry.name}`).toBeLessThanOrEqual(1);
   expect(
-    appliedCount === 1 || isListed || isMootDeletion || isSilentEntry(entry),
+    appliedCount === 1 ||
+      isListed ||
+      isMootDeletion ||
+      isSilentEntry(entry) ||
+      isDeletedMessage(entry, acceptedEdits),
     `${entry.name} is applied or listed`,
   ).toBe(true);
 }
@@ -120,7 +134,7 @@ async function checkSequence(seedRecords, steps) {
       ).toEqual([]);
       expectClientEqualsServer(client, server);
     }
-    acceptedEdits.forEach(edit => expectAppliedOnceOrListed(edit, server));
+    acceptedEdits.forEach(edit => expectAppliedOnceOrListed(edit, simulation));
     expect(server.unexpectedErrors).toEqual([]);
     Object.values(invariants).forEach(checkInvariant => checkInvariant(server));
     return acceptedEdits

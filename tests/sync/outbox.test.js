@@ -1,4 +1,5 @@
 import { buildProjectPayload } from '../../dev/studio/builders.js';
+import { buildMessagePayload } from '../../dev/studio/messageBuilders.js';
 import { getMutation } from '../../functions/domain/runMutation.js';
 import { selectRefusedEntries } from '../../src/store/sync/outboxSlice.js';
 import { discardEntry, retryEntry } from '../../src/store/sync/thunks.js';
@@ -187,4 +188,16 @@ test('retries a refused edit of a note that the cache no longer holds', async ()
   await settleTimers();
 
   expect(server.readDocument('notes', 'note')).toMatchObject({ body: 'Lock reel 5' });
+});
+
+test('leaves nothing to retry of a message that was deleted before it was sent', async () => {
+  const key = { projectId: 'alpha', messageId: 'message' };
+  client.phone.setOnline(false);
+  await client.submit('sendMessage', buildMessagePayload(key));
+  await client.submit('deleteMessage', key);
+  await settleTimers();
+
+  await reconnect();
+
+  expect([...client.getEntries(), ...server.queryDocuments('messages')]).toEqual([]);
 });

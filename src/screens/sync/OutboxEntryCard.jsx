@@ -11,6 +11,7 @@ import { Pill } from '../../components/Pill';
 import { useConfirm } from '../../components/sheets/SheetProvider';
 import { Text } from '../../components/Text';
 import { showError } from '../../components/toasts';
+import { discardMessage } from '../../store/chat/thunks';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectSummaryText } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
@@ -48,7 +49,9 @@ export const OutboxEntryCard = ({ entry }) => {
 
   const handleDiscard = async () => {
     if (await confirm(DISCARD_QUESTION)) {
-      dispatch(discardEntry(entry.id)).catch(showError);
+      dispatch(entry.status === 'failed' ? discardMessage(entry) : discardEntry(entry.id)).catch(
+        showError,
+      );
     }
   };
 

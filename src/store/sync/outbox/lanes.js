@@ -34,13 +34,16 @@ export function listSendableEntries(state, lane) {
   return candidates.filter(entry => entry.lane === lane);
 }
 
-/** The earlier `entries` that `entry` makes obsolete, so that receipts do not accumulate offline. */
+/**
+ * The earlier `entries` that `entry` makes obsolete, so that receipts do not accumulate offline, and
+ * Retry cannot send a message that was deleted before it timed out.
+ */
 export function listSupersededEntries(entry, entries) {
+  const isSuperseded = ({ lane, name }) =>
+    (lane === 'background' && name === entry.name) ||
+    (name === 'sendMessage' && entry.name === 'deleteMessage');
   return entries.filter(
-    ({ id, lane, name, changes }) =>
-      lane === 'background' &&
-      id !== entry.id &&
-      name === entry.name &&
-      changes[0].id === entry.changes[0]?.id,
+    other =>
+      other.id !== entry.id && isSuperseded(other) && other.changes[0]?.id === entry.changes[0]?.id,
   );
 }
