@@ -8,6 +8,6 @@ export const SectionHeader = ({ title, action }) => (
     <Text variant="heading" role="heading" className="shrink">
       {title}
     </Text>
-    {action && <Button variant="link" {...action} />}
+    {action && <Button variant="link" className="-mr-2.5 px-2.5" {...action} />}
   </View>
 );

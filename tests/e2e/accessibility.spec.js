@@ -33,7 +33,7 @@ const test = baseTest.extend({
       await seedDemoStudioOnce(workerInfo.project.outputDir);
       const scenePages = createScenePages(browser, error => pageErrors.push(error.stack));
       await provide(scenePages);
-      await scenePages.close();
+      await scenePages.closePage();
     },
     { scope: 'worker', timeout: SEED_TIMEOUT_MS },
   ],
@@ -53,7 +53,7 @@ async function findViolations(page) {
 
 for (const scene of await loadScenes()) {
   test(`${scene.name} opens with no serious accessibility violation`, async ({ scenePages }) => {
-    const page = await scenePages.open(scene);
+    const page = await scenePages.openScene(scene);
 
     expect([...(await findViolations(page)), ...pageErrors.splice(0)]).toEqual([]);
   });

@@ -18,22 +18,22 @@ export function createScenePages(browser, onPageError) {
   let page = null;
   let sharedUserKey = null;
 
-  async function close() {
-    const openPage = page;
+  async function closePage() {
+    const previousPage = page;
     page = null;
     sharedUserKey = null;
-    await (openPage && closeDevice(openPage));
+    await (previousPage && closeDevice(previousPage));
   }
 
   async function openOnNewDevice(user, path) {
-    await close();
+    await closePage();
     page = await createDevice(browser);
     page.on('pageerror', onPageError);
     const person = typeof user === 'function' ? await user() : DEMO_PEOPLE[user];
     await (person ? openAs(page, person, path) : page.goto(path));
   }
 
-  async function open({ path = '/', user = 'meera', changesDevice, ...scene }) {
+  async function openScene({ path = '/', user = 'meera', changesDevice, ...scene }) {
     if (sharedUserKey && user === sharedUserKey && !changesDevice) {
       await page.evaluate(() => window.endPreviewListeners());
       await page.goto(path);
@@ -45,5 +45,5 @@ export function createScenePages(browser, onPageError) {
     return page;
   }
 
-  return { open, close, getPage: () => page };
+  return { openScene, closePage, getPage: () => page };
 }

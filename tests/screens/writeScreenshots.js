@@ -30,7 +30,7 @@ async function writeStableScreenshot(page, path) {
 
 async function writeScene(scenePages, scene) {
   try {
-    const page = await scenePages.open(scene);
+    const page = await scenePages.openScene(scene);
     for (const { viewport, colorScheme } of VARIANTS) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
@@ -45,7 +45,7 @@ async function writeScene(scenePages, scene) {
     await scenePages.getPage().screenshot({ path: `build/screenshots/${scene.name}.failed.png` });
     console.error(`${scene.name} failed: ${error.message}`);
     process.exitCode = 1;
-    await scenePages.close();
+    await scenePages.closePage();
   }
 }
 
@@ -56,5 +56,5 @@ const namePattern = new RegExp(process.argv[2] ?? '');
 for (const scene of (await loadScenes()).filter(({ name }) => namePattern.test(name))) {
   await writeScene(scenePages, scene);
 }
-await scenePages.close();
+await scenePages.closePage();
 await browser.close();

@@ -55,9 +55,11 @@ const chatScenes = [
     name: 'failed',
     prepare: async page => {
       await page.getByText('Sound can start tonight').waitFor();
+      await page.clock.install();
       await setAirplaneMode(page, true);
       await sendMessage(page, 'Drive HDD-014 is back in the vault.');
-      await page.getByText('· Not sent').waitFor({ timeout: 40000 });
+      await page.getByText('· Sending').waitFor();
+      await page.clock.fastForward('00:31');
     },
     readyText: 'Discard',
   },
