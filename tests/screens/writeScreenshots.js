@@ -1,5 +1,5 @@
 // Writes every scene, or those whose name matches the first argument, to build/screenshots/.
-import { chromium } from '@playwright/test';
+import { chromium, expect } from '@playwright/test';
 import { findChromium } from '../../dev/backend/prerequisites.js';
 import { seedDemoStudio } from '../../dev/demo/seedDemoStudio.js';
 import { createScenePages } from './createScenePages.js';
@@ -7,14 +7,27 @@ import { loadScenes } from './scenes.js';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-// One thing changes at a time: Chromium can drop a colour scheme change that coincides with a resize.
 const VARIANTS = [
   { viewport: REGULAR_VIEWPORT, colorScheme: 'light' },
   { viewport: REGULAR_VIEWPORT, colorScheme: 'dark' },
   { viewport: NARROW_VIEWPORT, colorScheme: 'dark' },
   { viewport: NARROW_VIEWPORT, colorScheme: 'light' },
 ];
+const BACKGROUND_COLORS = { light: '#f9fafb', dark: '#111827' };
 const MAX_CAPTURE_COUNT = 8;
+
+/** Chromium drops the change event if a render reads the media query first, so this retries. */
+function setColorScheme(page, colorScheme) {
+  const themeRoot = page.locator('[style*="--color-background"]').first();
+  return expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(themeRoot).toHaveCSS('--color-background', BACKGROUND_COLORS[colorScheme], {
+      timeout: 2000,
+    });
+  }).toPass({ timeout: 20000 });
+}
 
 /** Captures until two images in a row are equal, so that layout and transitions have settled. */
 async function writeStableScreenshot(page, path) {
@@ -33,7 +46,7 @@ async function writeScene(scenePages, scene) {
     const page = await scenePages.openScene(scene);
     for (const { viewport, colorScheme } of VARIANTS) {
       await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await writeStableScreenshot(
         page,
         `build/screenshots/${scene.name}.${colorScheme}.${viewport.width}.png`,
