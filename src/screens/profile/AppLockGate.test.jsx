@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryServer } from '../../../tests/support/memory/createMemoryServer';
+import { APP_LOCK_KEY } from '../../store/session/appLock';
 
 let server;
 let user;
@@ -20,7 +21,7 @@ async function switchAppLockOn() {
 async function renderWithAppLock() {
   const app = renderApp(server, user, { path: 'security' });
   await switchAppLockOn();
-  await waitFor(() => expect(screen.getByLabelText('App lock').props.value).toBe(true));
+  await waitFor(() => expect([...app.phone.storage.values.keys()].join()).toContain(APP_LOCK_KEY));
   return app;
 }
 
