@@ -1,7 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { HOUR_MS } from '../../domain/dates.js';
 import { signInCodeSchema } from '../../domain/members/schemas.js';
+import { Refusal } from '../../domain/Refusal.js';
 import { createOptionalTextSchema, emailSchema } from '../../domain/schemas.js';
 import { consumeRateLimit } from '../consumeRateLimit.js';
 import { getDocumentReference } from '../documents.js';
@@ -11,6 +13,19 @@ import { CODE_LIFETIME_MINUTES, consumeSignInCode, issueSignInCode } from './sig
 const CODES_PER_ADDRESS_PER_HOUR = 5;
 // A whole studio can sign in from behind one router.
 const CODES_PER_NETWORK_PER_HOUR = 500;
+
+async function mailCode(mailer, email, code) {
+  try {
+    await mailer.sendMail({
+      to: email,
+      subject: `${code} is your Postreel code`,
+      text: `Enter ${code} in Postreel to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn’t ask for it, you can ignore this email.`,
+    });
+  } catch (error) {
+    logger.error('Mailing a sign-in code failed', error);
+    throw new Refusal('unreachable', 'Couldn’t send the email. Check the address and try again.');
+  }
+}
 
 /** Does not look the account up, so the response is the same for known and unknown addresses. */
 export const requestSignInCode = {
@@ -32,11 +47,7 @@ export const requestSignInCode = {
       limit: CODES_PER_ADDRESS_PER_HOUR,
     });
     const code = await issueSignInCode(email);
-    await gateways.mailer.sendMail({
-      to: email,
-      subject: `${code} is your Postreel code`,
-      text: `Enter ${code} in Postreel to sign in. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn’t ask for it, you can ignore this email.`,
-    });
+    await mailCode(gateways.mailer, email, code);
     return null;
   },
 };
