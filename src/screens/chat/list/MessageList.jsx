@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { ListCell } from '../../../components/ListCell';
 import { Placeholder } from '../../../components/Placeholder';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useMessageRange } from '../../../store/chat/useMessageRange';
@@ -35,7 +36,11 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
     listRef,
     isListLoaded,
   });
-  const handleLayout = useBottomAnchor({ listRef, isListLoaded });
+  const anchor = useBottomAnchor({
+    listRef,
+    isListLoaded,
+    canFollowEnd: !newer.hasMore && targetIndex < 0,
+  });
   const lastVisibleIndex = messages.findLastIndex(({ id }) => id === lastVisibleId);
   useReadReceipt({ projectId, messages, lastVisibleIndex, isFocused });
 
@@ -86,7 +91,7 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
   const isScrolledUp =
     newer.hasMore || (lastVisibleIndex >= 0 && lastVisibleIndex < messages.length - 2);
   return (
-    <View className="flex-1" onLayout={handleLayout}>
+    <View className="flex-1" onLayout={anchor.handleLayout}>
       <FlashList
         key={rangeKey}
         ref={listRef}
@@ -113,6 +118,9 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
         onStartReached={older.hasMore ? older.load : undefined}
         onStartReachedThreshold={1}
         onEndReached={newer.hasMore ? newer.load : undefined}
+        CellRendererComponent={ListCell}
+        onScroll={anchor.handleScroll}
+        onContentSizeChange={anchor.handleContentSizeChange}
         onViewableItemsChanged={handleViewableItems}
         onLoad={() => setLoadedRangeKey(rangeKey)}
         contentContainerStyle={CONTENT_PADDING}
