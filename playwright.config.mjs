@@ -11,6 +11,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: Number(process.env.E2E_WORKER_COUNT ?? 2),
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: WEB_ORIGIN,
