@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { addMessages } from '../../dev/studio/addMessages.js';
 import { addProject } from '../../dev/studio/addProject.js';
 import { buildMessage, buildMessageSeries } from '../../dev/studio/messageBuilders.js';
@@ -12,7 +13,7 @@ import {
   sendMessage,
 } from './chat.js';
 import { expect, test as baseTest } from './fixtures.js';
-import { pickPhotos } from './photos.js';
+import { drawPhoto, pickPhotos } from './photos.js';
 
 const test = baseTest.extend({
   /** A project whose team is the admin and Nila. `fields` are those of a message from Nila. */
@@ -49,17 +50,49 @@ test('acceptance 4: a message with two photos fails offline, and Retry sends exa
   await expect(recipientPage.getByRole('img', { name: /^Photo \d$/ })).toHaveCount(2);
 });
 
+test('Retry uploads a photo whose picked file has been deleted', async ({
+  studio,
+  chat,
+  openDevice,
+}, testInfo) => {
+  test.slow();
+  const page = await openDevice(studio.admin, chat.path);
+  await expect(getVisibleText(page, 'No messages yet')).toBeVisible();
+  const photoPath = testInfo.outputPath('picked.png');
+  fs.writeFileSync(photoPath, (await drawPhoto(page)).buffer);
+  await setAirplaneMode(page, true);
+  await tapButton(page, 'Add photos');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, 'Choose from library'),
+  ]);
+  await chooser.setFiles(photoPath);
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  await sendMessage(page, 'One look');
+  await expect(getMessage(page, 'One look')).toContainText('Not sent', { timeout: 40000 });
+
+  fs.rmSync(photoPath);
+  await page.reload();
+  await setAirplaneMode(page, false);
+  await tapButton(page, 'Retry');
+
+  await expect(getMessage(page, 'One look')).toContainText('· Sent');
+});
+
 test('acceptance 5: tapping the quote of a reply scrolls to the original and highlights it', async ({
   studio,
   chat,
   openDevice,
 }) => {
-  const original = buildMessage({
-    ...chat.fields,
-    text: 'Warm or cool?',
-    createdAt: Date.now() - 60000,
+  const senderPage = await openDevice(chat.nila, chat.path);
+  await sendMessage(senderPage, 'Warm or cool?');
+  await expect(getMessage(senderPage, 'Warm or cool?')).toContainText('· Sent');
+  const [original] = await studio.listDocuments('messages', [['projectId', '==', chat.project.id]]);
+  const laterMessages = buildMessageSeries({ ...chat.fields, count: 20 }).map((message, index) => {
+    const createdAt = original.createdAt + index + 1;
+    return { ...message, createdAt, updatedAt: createdAt };
   });
-  await addMessages(studio, [original, ...buildMessageSeries({ ...chat.fields, count: 20 })]);
+  await addMessages(studio, laterMessages);
   const page = await openDevice(studio.admin, getChatPath(chat.project, original.id));
   await expect(getHighlightedMessage(page)).toBeVisible();
   await expect(getHighlightedMessage(page)).toBeHidden();

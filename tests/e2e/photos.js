@@ -1,7 +1,7 @@
 import { tapButton } from './actions.js';
 
 /** A PNG file with a gradient, for a file chooser. */
-async function drawPhoto(page, { width = 800, height = 600, hue = 210 } = {}) {
+export async function drawPhoto(page, { width = 800, height = 600, hue = 210 } = {}) {
   const dataUrl = await page.evaluate(
     options => {
       const canvas = document.createElement('canvas');
