@@ -76,10 +76,10 @@ export function startEmulators({ emulatorNames, runDirectory, exportDirectory })
     exited.then(() => reject(new SetupError(`The Firebase emulators stopped: see ${logPath}.`)));
   });
 
-  async function stop() {
+  async function stopEmulators() {
     child.kill('SIGINT');
     await exited;
   }
 
-  return { ready, stop };
+  return { ready, stop: stopEmulators };
 }

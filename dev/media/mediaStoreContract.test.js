@@ -12,7 +12,10 @@ import { createMediaRouter } from './createMediaRouter.js';
 const CONTENT = Buffer.from('first photo');
 const FILE = { size: CONTENT.length, contentType: 'image/jpeg' };
 
-async function upload(url, { body = CONTENT, headers = buildUploadHeaders('image/jpeg') } = {}) {
+async function uploadContent(
+  url,
+  { body = CONTENT, headers = buildUploadHeaders('image/jpeg') } = {},
+) {
   return (await fetch(url, { method: 'PUT', headers, body })).status;
 }
 
@@ -26,16 +29,16 @@ function defineContractTests(createStore) {
   });
 
   test('serves an upload with its content type', async () => {
-    await upload(await store.getUploadUrl(key, FILE));
+    await uploadContent(await store.getUploadUrl(key, FILE));
     const response = await fetch(await store.getDownloadUrl(key));
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
     expect(await response.text()).toBe('first photo');
   });
 
   test('answers a second upload with 412 and keeps the first', async () => {
-    await upload(await store.getUploadUrl(key, FILE));
+    await uploadContent(await store.getUploadUrl(key, FILE));
     const body = Buffer.from('other photo');
-    expect(await upload(await store.getUploadUrl(key, FILE), { body })).toBe(412);
+    expect(await uploadContent(await store.getUploadUrl(key, FILE), { body })).toBe(412);
     expect(await store.readObject(key)).toEqual(CONTENT);
   });
 
@@ -44,12 +47,12 @@ function defineContractTests(createStore) {
     ['another content type', { headers: buildUploadHeaders('text/html') }],
     ['no overwrite guard', { headers: { 'Content-Type': 'image/jpeg' } }],
   ])('refuses an upload with %s', async (description, request) => {
-    expect(await upload(await store.getUploadUrl(key, FILE), request)).toBe(403);
+    expect(await uploadContent(await store.getUploadUrl(key, FILE), request)).toBe(403);
     expect(await store.readObject(key)).toBeNull();
   });
 
   test('refuses an upload to a download URL', async () => {
-    expect(await upload(await store.getDownloadUrl(key))).toBe(403);
+    expect(await uploadContent(await store.getDownloadUrl(key))).toBe(403);
   });
 
   test('refuses a URL that was signed for another key', async () => {

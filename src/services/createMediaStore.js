@@ -14,7 +14,7 @@ export function createMediaStore({ backend, files }) {
   }
 
   /** `file` is from `files.getFile`. A repeated call succeeds and keeps the first content. */
-  async function put(key, file, { onProgress = () => {}, signal } = {}) {
+  async function putMedia(key, file, { onProgress = () => {}, signal } = {}) {
     const { size, contentType } = file;
     const { url } = await runCommand('getMediaUploadUrl', { key, size, contentType });
     if (signal?.aborted) {
@@ -28,7 +28,7 @@ export function createMediaStore({ backend, files }) {
     onProgress(1);
   }
 
-  async function remove(key) {
+  async function removeMedia(key) {
     await runCommand('removeMedia', { key });
     await files.removeFile(key);
   }
@@ -39,7 +39,7 @@ export function createMediaStore({ backend, files }) {
   }
 
   /** Stores the object on the phone and returns its file. Concurrent calls share one request. */
-  function download(key) {
+  function downloadMedia(key) {
     if (!downloadsByKey.has(key)) {
       downloadsByKey.set(
         key,
@@ -49,5 +49,5 @@ export function createMediaStore({ backend, files }) {
     return downloadsByKey.get(key);
   }
 
-  return { put, getUrl, remove, download };
+  return { put: putMedia, getUrl, remove: removeMedia, download: downloadMedia };
 }

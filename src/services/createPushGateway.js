@@ -9,7 +9,7 @@ export function createPushGateway({ backend }) {
    * Registers the session, and passes each of its pushes to `onPush` once. Returns a function that
    * stops the delivery. A failed request restarts the listener, which repeats the request.
    */
-  function register({ uid, sessionId }, onPush) {
+  function registerSession({ uid, sessionId }, onPush) {
     let isStopped = false;
 
     async function handleSession(session) {
@@ -44,5 +44,5 @@ export function createPushGateway({ backend }) {
     };
   }
 
-  return { register };
+  return { register: registerSession };
 }

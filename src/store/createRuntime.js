@@ -104,7 +104,7 @@ export function createRuntime(services, { onEngineFailure } = {}) {
   }
 
   /** Restores the stored session without waiting for the network. */
-  async function start() {
+  async function startRuntime() {
     const texts = await storage.getMany([SESSION_KEY, CLOCK_KEY]);
     const clock = parseStoredValue(texts[CLOCK_KEY]);
     if (clock) {
@@ -122,11 +122,11 @@ export function createRuntime(services, { onEngineFailure } = {}) {
     store.dispatch(resumeSession());
   }
 
-  async function stop() {
+  async function stopRuntime() {
     stopFunctions.forEach(stopFunction => stopFunction());
     stopWatchingSession?.();
     await engine?.close();
   }
 
-  return { store, start, stop };
+  return { store, start: startRuntime, stop: stopRuntime };
 }

@@ -14,7 +14,7 @@ export async function createTestClient(server, user, phoneOptions) {
   const phone = createMemoryPhone(server, user, phoneOptions);
   let runtime = null;
 
-  async function launch() {
+  async function launchApp() {
     runtime = createRuntime(phone.createServices());
     await runtime.start();
     await flushPromises();
@@ -23,7 +23,7 @@ export async function createTestClient(server, user, phoneOptions) {
   const getState = () => runtime.store.getState();
   const dispatch = action => runtime.store.dispatch(action);
 
-  await launch();
+  await launchApp();
   return {
     phone,
     user,
@@ -38,7 +38,7 @@ export async function createTestClient(server, user, phoneOptions) {
     /** Ends the app at once, with unwritten cache changes lost, and launches it again. */
     async restart() {
       await runtime.stop();
-      await launch();
+      await launchApp();
     },
   };
 }

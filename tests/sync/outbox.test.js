@@ -25,7 +25,7 @@ const listRefusedEntries = () => selectRefusedEntries(client.getState());
 const listPercentActivity = () =>
   server.queryDocuments('activity', [['action', '==', 'setDepartmentPercent']]);
 
-async function reconnect() {
+async function reconnectPhone() {
   client.phone.setOnline(true);
   await settleTimers();
 }
@@ -83,7 +83,7 @@ test('syncs the entries behind a refused one, and keeps what was typed', async (
   await client.submit('createNote', buildNote());
   await client.submit('createProject', buildProjectPayload({ projectId: 'beta' }));
   await server.writeDocument('members', { id: client.user.uid, projectIds: [] });
-  await reconnect();
+  await reconnectPhone();
   expect(server.readDocument('projects', 'beta')).not.toBeNull();
   expect(listRefusedEntries()).toMatchObject([{ payload: { body: 'Lock reel 4' } }]);
 });
@@ -95,7 +95,7 @@ test('lists an entry on which the server throws every time, and syncs the rest',
   vi.spyOn(getMutation('setDepartmentPercent'), 'getResult').mockRejectedValue(
     new TypeError('injected'),
   );
-  await reconnect();
+  await reconnectPhone();
   expect(server.readDocument('projects', 'beta')).not.toBeNull();
   expect(listRefusedEntries()).toMatchObject([
     { name: 'setDepartmentPercent', refusal: { code: 'server_error' } },
@@ -138,7 +138,7 @@ test('keeps both changes when two people edit different fields', async () => {
     projectId: 'alpha',
     fields: { client: 'Red Earth' },
   });
-  await reconnect();
+  await reconnectPhone();
   await adminClient.stop();
   expect(server.readDocument('projects', 'alpha')).toMatchObject({
     name: 'Kaveri Road',
@@ -152,7 +152,7 @@ describe('when a project is refused and a note depends on it', () => {
     await client.submit('createProject', buildProjectPayload({ projectId: 'beta' }));
     await client.submit('createNote', buildNote({ projectId: 'beta', nodeId: 'beta' }));
     await server.writeDocument('members', { id: client.user.uid, role: 'member' });
-    await reconnect();
+    await reconnectPhone();
   });
 
   test('lists both', () => {
@@ -181,7 +181,7 @@ test('retries a refused edit of a note that the cache no longer holds', async ()
   client.phone.setOnline(false);
   await client.submit('updateNote', { projectId: 'alpha', noteId: 'note', body: 'Lock reel 5' });
   await setProjectIds([]);
-  await reconnect();
+  await reconnectPhone();
   await setProjectIds(['alpha']);
 
   await client.dispatch(retryEntry(listRefusedEntries()[0].id));
@@ -197,7 +197,7 @@ test('leaves nothing to retry of a message that was deleted before it was sent',
   await client.submit('deleteMessage', key);
   await settleTimers();
 
-  await reconnect();
+  await reconnectPhone();
 
   expect([...client.getEntries(), ...server.queryDocuments('messages')]).toEqual([]);
 });

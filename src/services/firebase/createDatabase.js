@@ -117,7 +117,7 @@ export function createDatabase(firestore) {
   }
 
   /** Skips the SDK's reconnection backoff, which takes 5 to 8 s after an outage. */
-  async function reconnect() {
+  async function reconnectDatabase() {
     await sdk.disableNetwork(firestore);
     await sdk.enableNetwork(firestore);
   }
@@ -128,6 +128,6 @@ export function createDatabase(firestore) {
     queryDocuments,
     readDocument,
     writeOwnerDocument,
-    reconnect,
+    reconnect: reconnectDatabase,
   };
 }

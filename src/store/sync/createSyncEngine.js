@@ -48,7 +48,15 @@ export function createSyncEngine({ store, services, scope }) {
   const outbox = createOutbox({ ...context, cache });
   const subscriptions = createSubscriptions({ ...context, cache });
   const sender = createLaneSenders({ ...context, cache, outbox });
-  const engine = { ...context, cache, outbox, subscriptions, sender, start, close };
+  const engine = {
+    ...context,
+    cache,
+    outbox,
+    subscriptions,
+    sender,
+    start: startEngine,
+    close: closeEngine,
+  };
 
   async function loadFirstScreen() {
     await cache.open();
@@ -86,7 +94,7 @@ export function createSyncEngine({ store, services, scope }) {
     );
   }
 
-  async function start() {
+  async function startEngine() {
     const [localValues] = await Promise.all([
       readValues(access.storage, getAreaPrefix(scope, 'local')),
       outbox.loadEntries(),
@@ -111,7 +119,7 @@ export function createSyncEngine({ store, services, scope }) {
   }
 
   /** Resolves once no write to storage is in progress. */
-  async function close() {
+  async function closeEngine() {
     isClosed = true;
     access.close();
     stopFunctions.forEach(stop => stop());

@@ -25,12 +25,12 @@ async function createUserWithHistory() {
 }
 
 function buildPreviewScene(name, typeName, readyText, prepareForm) {
-  async function prepare(page) {
+  async function prepareScene(page) {
     await tapButton(page, typeName);
     await prepareForm?.(page);
     await tapButton(page, 'Preview');
   }
-  return { name, path: SERIES_PATH, prepare, readyText };
+  return { name, path: SERIES_PATH, prepare: prepareScene, readyText };
 }
 
 export const scenes = [

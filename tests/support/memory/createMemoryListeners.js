@@ -34,7 +34,7 @@ export function createMemoryListeners(server, network) {
 
     async function deliverResult() {
       await Promise.resolve();
-      if (!listeners.has(reconnect) || !network.isOnline) {
+      if (!listeners.has(reconnectListener) || !network.isOnline) {
         return;
       }
       const result = readResult();
@@ -42,7 +42,7 @@ export function createMemoryListeners(server, network) {
         return;
       }
       if (!isPermitted()) {
-        stop();
+        stopListener();
         onError(createDeniedError());
         return;
       }
@@ -51,7 +51,7 @@ export function createMemoryListeners(server, network) {
       onResult(result, earlierResult);
     }
 
-    function reconnect() {
+    function reconnectListener() {
       previousResult = null;
       deliverResult();
     }
@@ -60,14 +60,14 @@ export function createMemoryListeners(server, network) {
       collections => collections.includes(collection) && deliverResult(),
     );
 
-    function stop() {
-      listeners.delete(reconnect);
+    function stopListener() {
+      listeners.delete(reconnectListener);
       stopObserving();
     }
 
-    listeners.add(reconnect);
+    listeners.add(reconnectListener);
     deliverResult();
-    return stop;
+    return stopListener;
   }
 
   return {

@@ -33,7 +33,7 @@ export async function createChatPhone() {
   const listMessages = () =>
     selectMessages(getState(), PROJECT_ID, getHistoryStart(getEngine(), PROJECT_ID), Infinity);
 
-  async function restart(downtimeSeconds = 0) {
+  async function restartApp(downtimeSeconds = 0) {
     await runtime?.stop();
     await advanceSeconds(downtimeSeconds);
     runtime = createRuntime({ ...phone.createServices(), files, mediaStore });
@@ -41,14 +41,14 @@ export async function createChatPhone() {
     await advanceSeconds(0);
   }
 
-  async function submit(name, payload) {
+  async function submitEdit(name, payload) {
     await dispatch(submitMutation(name, payload));
     await advanceSeconds(0);
   }
 
-  async function send({ photoKeys = [], ...fields } = {}) {
+  async function sendMessage({ photoKeys = [], ...fields } = {}) {
     await Promise.all(photoKeys.map(key => files.storeFile(key, { uri: key })));
-    await submit(
+    await submitEdit(
       'sendMessage',
       buildMessagePayload({ projectId: PROJECT_ID, photoKeys, ...fields }),
     );
@@ -59,7 +59,7 @@ export async function createChatPhone() {
     await advanceSeconds(1);
   }
 
-  await restart();
+  await restartApp();
   await advanceSeconds(1);
   onTestFinished(async () => {
     await runtime.stop();
@@ -73,9 +73,9 @@ export async function createChatPhone() {
     dispatch,
     getState,
     getEngine,
-    restart,
-    submit,
-    send,
+    restart: restartApp,
+    submit: submitEdit,
+    send: sendMessage,
     openChat,
     listMessages,
     listStatuses: () => listMessages().map(message => selectMessageStatus(getState(), message)),

@@ -12,7 +12,7 @@ async function retryAll() {
   await advanceSeconds(3);
 }
 
-async function reconnect() {
+async function reconnectPhone() {
   phone.setOnline(true);
   await advanceSeconds(3);
 }
@@ -35,7 +35,7 @@ test('an offline message is sent if the connection returns within 30 s', async (
   await advanceSeconds(29);
   expect(phone.listStatuses()).toEqual(['sending']);
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.listStatuses()).toEqual(['sent']);
 });
@@ -44,7 +44,7 @@ test('a message that timed out stays failed after reconnecting, until Retry', as
   phone.setOnline(false);
   await phone.send();
   await advanceSeconds(30);
-  await reconnect();
+  await reconnectPhone();
   expect(phone.listStatuses()).toEqual(['failed']);
 
   await retryAll();
@@ -90,7 +90,7 @@ test('a failed message that the server has becomes sent without Retry', async ()
   await sendWithLostResponse();
   expect(phone.listStatuses()).toEqual(['failed']);
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.getState().outbox).toEqual([]);
   expect(phone.listStatuses()).toEqual(['sent']);
@@ -100,7 +100,7 @@ test('Discard deletes a failed message that the server has', async () => {
   await sendWithLostResponse();
 
   await phone.dispatch(discardMessage(phone.listMessages()[0].entry));
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerMessages()).toMatchObject([{ deletedAt: expect.any(Number) }]);
 });
@@ -111,7 +111,7 @@ test('Discard leaves nothing of a message that the server never had', async () =
   await advanceSeconds(30);
 
   await phone.dispatch(discardMessage(phone.listMessages()[0].entry));
-  await reconnect();
+  await reconnectPhone();
 
   expect([...listServerMessages(), ...phone.listMessages(), ...phone.getState().outbox]).toEqual(
     [],
@@ -125,7 +125,7 @@ test('a message waits for an earlier edit', async () => {
   await phone.send({ projectId: 'film' });
   vi.spyOn(phone.getEngine().backend, 'callFunction').mockRejectedValue(new Error('Timed out'));
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerMessages()).toEqual([]);
 });

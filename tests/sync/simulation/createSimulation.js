@@ -111,7 +111,7 @@ export async function createSimulation(records, { idPrefix = 'id' } = {}) {
     }
   }
 
-  async function settle() {
+  async function settleClients() {
     clients.forEach(freeStorage);
     clients.forEach(client => client.phone.setOnline(true));
     await settleTimers();
@@ -130,7 +130,7 @@ export async function createSimulation(records, { idPrefix = 'id' } = {}) {
     acceptedEdits,
     submitEdit,
     runStep,
-    settle,
+    settle: settleClients,
     stop: () => Promise.all(clients.map(client => client.stop())),
   };
 }

@@ -37,7 +37,7 @@ afterEach(async () => {
   vi.useRealTimers();
 });
 
-function reconnect() {
+function reconnectPhone() {
   client.phone.setOnline(true);
   return settleTimers();
 }
@@ -83,7 +83,7 @@ test('describes every entry for the Not saved list', () => {
 });
 
 test('has the server apply every pending entry', async () => {
-  await reconnect();
+  await reconnectPhone();
   expect(listEntryStates()).toEqual([
     ['createNote', 'refused', 'forbidden'],
     ['sendMessage', 'failed', undefined],
@@ -91,7 +91,7 @@ test('has the server apply every pending entry', async () => {
 });
 
 test('retries the refused entry and the failed one', async () => {
-  await reconnect();
+  await reconnectPhone();
   await server.writeDocument('projects', { id: 'alpha', projectId: 'alpha', status: 'in_post' });
   await settleTimers();
   for (const { id } of client.getEntries()) {

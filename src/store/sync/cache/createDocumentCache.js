@@ -25,7 +25,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
   }
 
   /** Never rejects: the server has these documents, and an unwritten cursor reads them again. */
-  function flush() {
+  function flushCache() {
     clearTimeout(flushTimer);
     flushTimer = null;
     return queueUnlessClosed(async () => {
@@ -38,7 +38,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
   }
 
   function scheduleFlush() {
-    flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);
+    flushTimer ??= setTimeout(flushCache, FLUSH_DELAY_MS);
   }
 
   /** The keys of the groups that a query with `filters` can match. */
@@ -185,7 +185,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
   }
 
   /** Resolves once no write is in progress. Unwritten documents are read again at the next launch. */
-  function close() {
+  function closeCache() {
     isClosed = true;
     clearTimeout(flushTimer);
     return queueTask(() => {});
@@ -201,7 +201,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
     storeRecords,
     storeSnapshot,
     applyAccess,
-    flush,
-    close,
+    flush: flushCache,
+    close: closeCache,
   };
 }

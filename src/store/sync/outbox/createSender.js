@@ -57,10 +57,10 @@ export function createSender(
     sendPending();
   }
 
-  function close() {
+  function closeSender() {
     isClosed = true;
     clearTimeout(retryTimer);
   }
 
-  return { sendPending, skipBackoff, close };
+  return { sendPending, skipBackoff, close: closeSender };
 }

@@ -110,7 +110,7 @@ export function createSubscriptions(context) {
   }
 
   /** Returns a function that ends the subscription. */
-  function subscribe(request) {
+  function addSubscription(request) {
     const registration = { request };
     registrations.add(registration);
     scheduleReconcile();
@@ -171,18 +171,18 @@ export function createSubscriptions(context) {
     refreshTargets();
   }
 
-  function close() {
+  function closeSubscriptions() {
     isClosed = true;
     stopListeners();
   }
 
   return {
-    subscribe,
+    subscribe: addSubscription,
     getStatus,
     observeStatus,
     stopListeners,
     retryFailedListeners,
     refreshTargets,
-    close,
+    close: closeSubscriptions,
   };
 }
