@@ -1,5 +1,7 @@
-// Usage: node dev/runWithBackend.js [--preview [--bundle=FILE]] [--firestore-only] -- COMMAND [ARGUMENTS]
-// Runs a command against an empty, temporary backend, on other ports than `npm run dev` uses.
+// Usage: node dev/runWithBackend.js [--preview [--bundle=FILE]] [--emulators=NAME,…]
+//   [--import=DIRECTORY] [--export=DIRECTORY] -- COMMAND [ARGUMENTS]
+// Runs a command against a temporary backend, on other ports than `npm run dev` uses.
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 process.env.POSTREEL_PORT_BASE ??= '9400';
@@ -14,14 +16,21 @@ const { values: options, positionals: command } = parseArgs({
   options: {
     preview: { type: 'boolean' },
     bundle: { type: 'string' },
-    'firestore-only': { type: 'boolean' },
+    emulators: { type: 'string' },
+    import: { type: 'string' },
+    export: { type: 'string' },
   },
 });
 
 await runUntilStopped(async onStarted => {
-  const emulatorNames = options['firestore-only'] ? ['firestore'] : undefined;
   await startBackend(
-    { emulatorNames, hasPreview: options.preview, bundleFile: options.bundle },
+    {
+      emulatorNames: options.emulators?.split(','),
+      hasPreview: options.preview,
+      bundleFile: options.bundle,
+      importDirectory: options.import && path.resolve(options.import),
+      exportDirectory: options.export && path.resolve(options.export),
+    },
     onStarted,
   );
   console.log(`Backend ready on port base ${process.env.POSTREEL_PORT_BASE}.`);

@@ -36,7 +36,16 @@ await runUntilStopped(async onStarted => {
     'Starting the emulators and building the preview. The first run takes a few minutes.',
   );
   fs.mkdirSync(DATA_DIRECTORY, { recursive: true });
-  await startBackend({ hasPreview: true, dataDirectory: DATA_DIRECTORY }, onStarted);
+  const emulatorDirectory = path.join(DATA_DIRECTORY, 'emulators');
+  await startBackend(
+    {
+      hasPreview: true,
+      importDirectory: emulatorDirectory,
+      exportDirectory: emulatorDirectory,
+      mediaDirectory: path.join(DATA_DIRECTORY, 'media'),
+    },
+    onStarted,
+  );
   await seedDemoStudio();
   reloadFunctionsOnChange();
   startMailDigests(onStarted);

@@ -39,10 +39,18 @@ async function buildPreviewBundle() {
 
 /**
  * Starts the emulators and the dev server with its stand-ins, and passes the function that stops
- * each part to `onStarted`. Without `dataDirectory`, all data is temporary.
+ * each part to `onStarted`. The emulators start with the data in `importDirectory`, and save
+ * theirs to `exportDirectory` when they stop.
  */
 export async function startBackend(
-  { emulatorNames = ['auth', 'firestore', 'functions'], hasPreview, bundleFile, dataDirectory },
+  {
+    emulatorNames = ['auth', 'firestore', 'functions'],
+    hasPreview,
+    bundleFile,
+    importDirectory,
+    exportDirectory,
+    mediaDirectory,
+  },
   onStarted,
 ) {
   assertProgramsInstalled();
@@ -51,14 +59,18 @@ export async function startBackend(
   fs.rmSync(runDirectory, { recursive: true, force: true });
   fs.mkdirSync(runDirectory, { recursive: true });
 
-  const exportDirectory = dataDirectory && path.join(dataDirectory, 'emulators');
-  const emulators = startEmulators({ emulatorNames, runDirectory, exportDirectory });
+  const emulators = startEmulators({
+    emulatorNames,
+    runDirectory,
+    importDirectory,
+    exportDirectory,
+  });
   onStarted(emulators.stop);
   const mail = startMailServer();
   onStarted(mail.stop);
   const app = createDevApp({
     mailRouter: mail.router,
-    mediaDirectory: path.join(dataDirectory ?? runDirectory, 'media'),
+    mediaDirectory: mediaDirectory ?? path.join(runDirectory, 'media'),
   });
   await once(app.listen(PORTS.web, HOST), 'listening');
 

@@ -23,18 +23,15 @@ function buildConfig() {
   };
 }
 
-function getPersistenceArguments(exportDirectory) {
-  if (!exportDirectory) {
-    return [];
-  }
+function getPersistenceArguments({ importDirectory, exportDirectory }) {
   return [
-    `--export-on-exit=${exportDirectory}`,
-    ...(fs.existsSync(exportDirectory) ? [`--import=${exportDirectory}`] : []),
+    ...(importDirectory && fs.existsSync(importDirectory) ? [`--import=${importDirectory}`] : []),
+    ...(exportDirectory ? [`--export-on-exit=${exportDirectory}`] : []),
   ];
 }
 
-/** Returns a `ready` promise and a `stop` function. With `exportDirectory`, data persists there. */
-export function startEmulators({ emulatorNames, runDirectory, exportDirectory }) {
+/** Returns a `ready` promise and a `stop` function. */
+export function startEmulators({ emulatorNames, runDirectory, ...directories }) {
   // The CLI resolves paths from the configuration file, which must be in the project's root.
   const configPath = path.join(ROOT_DIRECTORY, `.firebase.${PORTS.web}.json`);
   const logPath = path.join(runDirectory, 'emulators.log');
@@ -45,7 +42,7 @@ export function startEmulators({ emulatorNames, runDirectory, exportDirectory })
     `--project=${PROJECT_ID}`,
     `--config=${configPath}`,
   ];
-  const child = spawn('firebase', [...cliArguments, ...getPersistenceArguments(exportDirectory)], {
+  const child = spawn('firebase', [...cliArguments, ...getPersistenceArguments(directories)], {
     cwd: runDirectory,
     // In its own process group it gets one SIGINT, from `stop`. A second one would skip the export.
     detached: true,
