@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import { addProject } from '../../dev/studio/addProject.js';
 import { buildMutationRequest, createStudio } from '../../dev/studio/createStudio.js';
 import { applyMutationBatch } from '../../functions/src/mutations/applyMutationBatch.js';
-import { runOrganizationTransaction } from '../../functions/src/mutations/runOrganizationTransaction.js';
+import {
+  runOrganizationTransaction,
+  runReadOnlyTransaction,
+} from '../../functions/src/mutations/runOrganizationTransaction.js';
 import { signInClient } from '../support/client.js';
 import { buildTaskPayload } from '../support/tasks.js';
 
@@ -79,6 +82,18 @@ describe(`${USER_COUNT} users who edit one episode at once`, () => {
     const filters = [['action', 'in', ['setDepartmentPercent', 'createTask']]];
     expect(await studio.listDocuments('activity', filters)).toHaveLength(2 * USER_COUNT);
   });
+});
+
+test('an edit is saved while a read-only transaction that queried its collection is open', async () => {
+  const studio = await createStudio();
+  const { name, payload } = buildTaskRequest(await addProject(studio), studio.admin);
+
+  await runReadOnlyTransaction(studio.orgId, async source => {
+    await source.queryDocuments('tasks', []);
+    await studio.admin.applyMutation(name, payload);
+  });
+
+  expect(await studio.listDocuments('tasks')).toHaveLength(1);
 });
 
 test('a batch whose process is killed halfway is applied exactly once by the resend', async ({

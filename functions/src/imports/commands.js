@@ -7,10 +7,13 @@ import {
 } from '../../domain/imports/schemas.js';
 import { assertProject, NO_PROJECT } from '../../domain/permissions.js';
 import { consumeRateLimit } from '../consumeRateLimit.js';
-import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
+import {
+  runOrganizationTransaction,
+  runReadOnlyTransaction,
+} from '../mutations/runOrganizationTransaction.js';
 import { previewRows, writeRows } from './runImport.js';
 
-async function runWithRows({ payload, caller: { member, orgId } }, processRows) {
+async function runWithRows({ payload, caller: { member, orgId } }, runTransaction, processRows) {
   assertCanImport(member, payload.kind);
   assertProject(member, payload.projectId ?? NO_PROJECT);
   await consumeRateLimit({
@@ -22,7 +25,7 @@ async function runWithRows({ payload, caller: { member, orgId } }, processRows) 
   // The parsers load on first use, so that they do not slow the start of every other command.
   const { parseImport } = await import('./parseImport.js');
   const { layout, rows } = await parseImport(payload);
-  const result = await runOrganizationTransaction(orgId, source =>
+  const result = await runTransaction(orgId, source =>
     processRows(source, { payload, member, rows }),
   );
   return { layout, ...result };
@@ -31,11 +34,11 @@ async function runWithRows({ payload, caller: { member, orgId } }, processRows) 
 export const previewImport = {
   access: 'member',
   schema: importRequestSchema,
-  run: request => runWithRows(request, previewRows),
+  run: request => runWithRows(request, runReadOnlyTransaction, previewRows),
 };
 
 export const applyImport = {
   access: 'member',
   schema: importRequestSchema.extend({ fingerprint: z.string().max(64) }),
-  run: request => runWithRows(request, writeRows),
+  run: request => runWithRows(request, runOrganizationTransaction, writeRows),
 };

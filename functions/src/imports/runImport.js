@@ -27,9 +27,9 @@ async function buildPlan(source, { payload, member, rows }) {
   return { plans, preview, occurredAt };
 }
 
-/** `request` is `{ payload, member, rows }`. A preview takes no lock, so it writes nothing. */
+/** `request` is `{ payload, member, rows }`. */
 export async function previewRows(source, request) {
-  return (await buildPlan({ ...source, acquireLock: undefined }, request)).preview;
+  return (await buildPlan(source, request)).preview;
 }
 
 /**

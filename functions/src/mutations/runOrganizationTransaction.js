@@ -62,6 +62,14 @@ function createSource(transaction, orgId) {
   };
 }
 
+/** Calls `callback(source)` on a consistent snapshot of one organization, and blocks no writer. */
+export function runReadOnlyTransaction(orgId, callback) {
+  return firestore.runTransaction(
+    transaction => callback({ ...createSource(transaction, orgId), acquireLock: undefined }),
+    { readOnly: true },
+  );
+}
+
 /** Calls `callback(source, transaction)` in a Firestore transaction on one organization. */
 export function runOrganizationTransaction(orgId, callback) {
   return firestore.runTransaction(async transaction => {
