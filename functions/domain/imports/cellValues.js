@@ -2,6 +2,8 @@ import { truncateLine } from '../format.js';
 import { Refusal } from '../Refusal.js';
 
 const EPISODE_PATTERN = /^(?:episode|epi?|e)?[\s.#:_-]*(?:no\.?\s*)?(\d{1,4})(?:[.,]0+)?$/i;
+// The sign tells a spreadsheet's scientific notation from a season and episode such as 1E02.
+const SCIENTIFIC_NUMBER_PATTERN = /^\d(?:[.,]\d+)?e\+\d{1,3}$/i;
 const VERSION_PATTERN = /^(?:version|ver|v)?[\s.]*(\d{1,3})(?:[.,]0+)?$/i;
 const SIZE_PATTERN = /^([\d.,' ]*\d(?:e[+-]?\d+)?)\s*(?:([MGTP])i?B?)?$/i;
 const MAX_QUOTE_LENGTH = 40;
@@ -24,14 +26,18 @@ export function quoteCell(text) {
   return `“${truncateLine(text, MAX_QUOTE_LENGTH)}”`;
 }
 
-/** A number for "001" or "Ep 1". Other text stays, to be looked up as an episode's title. */
+function expandScientificNumber(text) {
+  return SCIENTIFIC_NUMBER_PATTERN.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
+
+/** A number for "001", "Ep 1" or "1E+00". Other text stays, to be looked up as an episode's title. */
 export function parseEpisode(text) {
-  const match = text.match(EPISODE_PATTERN);
+  const match = expandScientificNumber(text).match(EPISODE_PATTERN);
   return match ? Number(match[1]) : text;
 }
 
 export function parseVersion(text) {
-  const version = Number(text.match(VERSION_PATTERN)?.[1]);
+  const version = Number(expandScientificNumber(text).match(VERSION_PATTERN)?.[1]);
   if (!version) {
     throw new Refusal('invalid', `${quoteCell(text)} isn’t a version like 2 or v2`);
   }

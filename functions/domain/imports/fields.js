@@ -40,6 +40,11 @@ export const IMPORT_FIELDS = {
       REQUIRED,
     ),
     buildField('status', 'Status', 'status, delivery status, current status, state'),
+    buildField(
+      'sentDate',
+      'Sent date',
+      'sent date, date sent, sent on, sent at, sent, delivered on, date delivered, delivered date, submitted on',
+    ),
     buildField('version', 'Version', 'version, ver, v'),
     PROJECT_FIELD,
   ],

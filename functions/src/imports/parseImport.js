@@ -74,7 +74,9 @@ export async function parseImport({ kind, source, options = {} }) {
     .filter(field => field.isRequired && columns[field.name] === null)
     .map(field => field.label);
   const detection = detectDateOrder(
-    dataRows.map(row => row.cells[columns.dueDate]?.normalize('NFKC') ?? ''),
+    [columns.dueDate, columns.sentDate].flatMap(index =>
+      dataRows.map(row => row.cells[index]?.normalize('NFKC') ?? ''),
+    ),
   );
   const dateOrder = (detection.ambiguousText && options.dateOrder) || detection.dateOrder;
   const isReadable = missingLabels.length === 0 && (!detection.ambiguousText || options.dateOrder);

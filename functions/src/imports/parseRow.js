@@ -30,6 +30,9 @@ function parseCell(text, { name, header }, { kind, dateOrder }) {
       return text ? parseStatus(plainText, STATUS_WORDS[kind]) : null;
     case 'dueDate':
       return parseDate(plainText, dateOrder);
+    case 'sentDate':
+      // A Sent column may hold marks such as "Yes" or "-", which give no date.
+      return /\d/.test(plainText) ? parseDate(plainText, dateOrder) : null;
     case 'sizeGb':
       return parseOrRefuse(SCHEMAS[kind].shape[name], parseSizeGb(plainText, header));
     default:
