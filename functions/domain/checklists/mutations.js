@@ -28,7 +28,11 @@ export const createChecklistItems = {
     idPrefix: idSchema.max(100),
     texts: checklistTextsSchema.min(1),
   }),
-  describe: ({ texts }) => ({ title: 'New checklist items', fields: { Items: texts.join('\n') } }),
+  describe: ({ texts }) => ({
+    title: 'New checklist items',
+    fields: { Items: texts.join('\n') },
+    editRouteName: 'RefusedChecklist',
+  }),
   async getResult(context) {
     const { payload, reader } = context;
     const { projectId, nodeId, texts } = payload;

@@ -27,6 +27,7 @@ export const createDeliveryMatrix = {
       'Aspect ratios': payload.aspectRatios.join(', '),
       ...describeDeliveryFields(payload),
     },
+    editRouteName: 'DeliveryMatrix',
   }),
   async getResult(context) {
     const { payload, reader } = context;

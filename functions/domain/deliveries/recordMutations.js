@@ -36,7 +36,11 @@ export const createDelivery = {
 
 export const updateDelivery = {
   schema: z.strictObject({ ...deliveryKeyShape, fields: deliveryFieldsSchema.partial() }),
-  describe: ({ fields }) => ({ title: 'Edited delivery', fields: describeDeliveryFields(fields) }),
+  describe: ({ fields }) => ({
+    title: 'Edited delivery',
+    fields: describeDeliveryFields(fields),
+    editRouteName: 'DeliveryForm',
+  }),
   async getResult(context) {
     const { fields } = context.payload;
     const { project, delivery } = await loadManagedDelivery(context);

@@ -29,6 +29,7 @@ export const setDeliveryStatus = {
   describe: ({ transition }) => ({
     title: 'Delivery status',
     fields: describeDeliveryFields(transition),
+    editRouteName: transition.status === 'rejected' ? 'DeliveryRejection' : undefined,
   }),
   async getResult(context) {
     const { transition, version } = context.payload;
@@ -56,7 +57,11 @@ export const setDeliveryStatus = {
 
 export const updateRejection = {
   schema: rejectionSchema.extend(versionedKeyShape),
-  describe: payload => ({ title: 'Edited rejection', fields: describeDeliveryFields(payload) }),
+  describe: payload => ({
+    title: 'Edited rejection',
+    fields: describeDeliveryFields(payload),
+    editRouteName: 'DeliveryRejection',
+  }),
   async getResult(context) {
     const { reason, qcNotes, version } = context.payload;
     const { delivery } = await loadManagedDelivery(context);

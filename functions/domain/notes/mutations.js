@@ -19,7 +19,11 @@ async function loadOwnNote(context) {
 
 export const createNote = {
   schema: z.strictObject({ ...noteKeyShape, nodeId: idSchema, body: noteBodySchema }),
-  describe: ({ body }) => ({ title: 'New note', fields: { Note: body } }),
+  describe: ({ body }) => ({
+    title: 'New note',
+    fields: { Note: body },
+    editRouteName: 'RefusedNote',
+  }),
   async getResult(context) {
     const { noteId, projectId, nodeId, body } = context.payload;
     await loadNode(context.reader, await loadActiveProject(context), nodeId);

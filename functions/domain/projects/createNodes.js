@@ -103,6 +103,8 @@ export const createNodes = {
   describe: ({ type, nodes }) => ({
     title: `Add ${formatNodeCount(nodes.length, type)}`,
     fields: { Title: nodes.map(node => node.title).join(', '), Due: nodes[0].dueDate },
+    // The payload does not name the episode whose structure it copies, so no form can restore that.
+    editRouteName: nodes[0].departments ? undefined : 'NodeForm',
   }),
   async getResult(context) {
     const { payload, reader } = context;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from '../dates.js';
+import { addDays, countDaysBetween } from '../dates.js';
 import { createOptionalTextSchema, idSchema } from '../schemas.js';
 import { getEpisodeTitle } from './nodes.js';
 import { MAX_NODE_BATCH_SIZE, nodeFieldsSchema, PROGRESS_DESTINATIONS } from './schemas.js';
@@ -67,4 +67,23 @@ export function buildNewNodes(values, idPrefix) {
       dueDate: dueDate && addDays(dueDate, index * intervalDayCount),
     }),
   }));
+}
+
+/** The inverse of `buildNewNodes`: the `idPrefix` and form `values` of a `createNodes` payload. */
+export function getNewNodesInput({ type, nodes, progressDestination }) {
+  const [{ nodeId, title, number, dueDate }, secondNode] = nodes;
+  const values = { number, dueDate, ...(progressDestination && { progressDestination }) };
+  if (!secondNode) {
+    const isNamedAfterNumber = type === 'episode' && title === getEpisodeTitle(number);
+    return { idPrefix: nodeId, values: { ...values, title: isNamedAfterNumber ? '' : title } };
+  }
+  return {
+    idPrefix: nodeId.replace(/-0$/, ''),
+    values: {
+      ...values,
+      mode: 'range',
+      lastNumber: nodes.at(-1).number,
+      ...(dueDate && { intervalDayCount: countDaysBetween(dueDate, secondNode.dueDate) }),
+    },
+  };
 }

@@ -14,6 +14,7 @@ export const updateNode = {
   describe: ({ fields }) => ({
     title: 'Edited episode or branch',
     fields: { Title: fields.title, Number: fields.number, Due: fields.dueDate },
+    editRouteName: 'NodeForm',
   }),
   async getResult(context) {
     const { projectId, nodeId, fields } = context.payload;

@@ -4,13 +4,13 @@ import { deliveryFieldsSchema } from '@postreel/functions/domain/deliveries/sche
 import { createId } from '@postreel/functions/domain/ids';
 import { idSchema } from '@postreel/functions/domain/schemas';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { showToast } from '../../components/toasts';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
 import { useDelivery } from '../../store/deliveries/useDelivery';
 import { submitMutation } from '../../store/sync/thunks';
+import { useRefusedRecord } from '../projects/useRefusedRecord';
 import { DeliveryFields } from './DeliveryFields';
 
 // `strip` drops the fields of a record or a refused payload that the form does not edit.
@@ -25,8 +25,8 @@ const EMPTY_VALUES = {
   link: '',
 };
 
-const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId, refusedEntryId } }) => {
-  const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
+const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, refused }) => {
+  const { payload, discardRefusedEntry } = refused;
   const dispatch = useDispatch();
   const store = useStore();
   const [deliveryId] = useState(() => payload?.deliveryId ?? createId());
@@ -52,16 +52,19 @@ const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId, refus
   );
 };
 
-const EditDeliveryForm = ({ navigation, delivery }) => {
+const EditDeliveryForm = ({ navigation, delivery, refused }) => {
+  const refusedFields = refused.payload?.fields;
   const dispatch = useDispatch();
   const key = { projectId: delivery.projectId, deliveryId: delivery.id };
   const form = useValidatedForm({
     schema: formSchema,
-    defaultValues: delivery,
-    onSubmit: async (values, fields) => {
+    defaultValues: { ...delivery, ...refusedFields },
+    onSubmit: async (values, changedFields) => {
+      const fields = { ...refusedFields, ...changedFields };
       if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateDelivery', { ...key, fields }));
       }
+      await refused.discardRefusedEntry();
       navigation.goBack();
     },
   });
@@ -73,12 +76,14 @@ const EditDeliveryForm = ({ navigation, delivery }) => {
 };
 
 export const DeliveryFormScreen = ({ route: { params = {} }, navigation }) => {
-  const { delivery, status } = useDelivery(params);
-  if (!params.deliveryId) {
-    return <NewDeliveryForm navigation={navigation} params={params} />;
+  const refused = useRefusedRecord(params.refusedEntryId);
+  const key = refused.payload?.fields ? refused.payload : params;
+  const { delivery, status } = useDelivery(key);
+  if (!key.deliveryId) {
+    return <NewDeliveryForm navigation={navigation} params={params} refused={refused} />;
   }
   return delivery ? (
-    <EditDeliveryForm navigation={navigation} delivery={delivery} />
+    <EditDeliveryForm navigation={navigation} delivery={delivery} refused={refused} />
   ) : (
     <UnavailableScreen status={status} />
   );

@@ -23,6 +23,7 @@ import { showToast } from '../../components/toasts';
 import { selectDeliveryDefaults } from '../../store/deliveries/defaults';
 import { selectDocuments } from '../../store/sync/selectors';
 import { submitMutation } from '../../store/sync/thunks';
+import { useRefusedRecord } from '../projects/useRefusedRecord';
 import { MatrixPreview } from './MatrixPreview';
 import { MatrixValuesField } from './MatrixValuesField';
 
@@ -51,23 +52,29 @@ const DIMENSIONS = [
   },
 ];
 
+// `strip` drops the ids of a refused payload.
+const formSchema = matrixFieldsSchema.strip();
+
 const EMPTY_VALUES = { name: '', format: '', languages: [], durations: [], aspectRatios: [] };
 
 export const DeliveryMatrixScreen = ({ route: { params }, navigation }) => {
-  const { projectId, nodeId } = params;
+  const { payload, discardRefusedEntry } = useRefusedRecord(params.refusedEntryId);
+  const { projectId, nodeId } = payload ?? params;
   const dispatch = useDispatch();
   const store = useStore();
   const deliveries = useSelector(state => selectDocuments(state, 'deliveries', projectId));
-  const [idPrefix] = useState(createId);
+  const [idPrefix] = useState(() => payload?.idPrefix ?? createId());
   const form = useValidatedForm({
-    schema: matrixFieldsSchema,
+    schema: formSchema,
     defaultValues: {
       ...EMPTY_VALUES,
       ...selectDeliveryDefaults(store.getState(), projectId, nodeId),
+      ...payload,
     },
     onSubmit: async values => {
       const count = listNewCombinations(values, deliveries).length;
       await dispatch(submitMutation('createDeliveryMatrix', { projectId, idPrefix, ...values }));
+      await discardRefusedEntry();
       showToast(`${formatDeliveryCount(count)} added`);
       navigation.goBack();
     },

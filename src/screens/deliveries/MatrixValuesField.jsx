@@ -39,7 +39,7 @@ export const MatrixValuesField = ({
   formatValue = String,
 }) => {
   const { field, fieldState } = useController({ name });
-  const [values, setValues] = useState(presets);
+  const [values, setValues] = useState([...new Set([...presets, ...field.value])]);
   const [isAdding, setIsAdding] = useState(false);
 
   const addValue = typedValue => {

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import {
   assignQcNoteIds,
-  formatQcNotes,
+  formatQcNote,
   parseQcNotes,
 } from '@postreel/functions/domain/deliveries/qcNotes';
 import { MAX_QC_NOTE_COUNT, rejectionSchema } from '@postreel/functions/domain/deliveries/schemas';
@@ -18,6 +18,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useDelivery } from '../../store/deliveries/useDelivery';
 import { submitMutation } from '../../store/sync/thunks';
+import { useRefusedRecord } from '../projects/useRefusedRecord';
 import { formatDeliveryTitle } from './deliveryText';
 import { QcNoteText } from './RejectionBox';
 
@@ -39,7 +40,17 @@ const NotesPreview = () => {
   );
 };
 
-const RejectionForm = ({ delivery, navigation }) => {
+/** Keeps the notes that someone else recorded while the `refusedPayload` was waiting to sync. */
+function getInitialValues(reason, notes, refusedPayload) {
+  const refusedRejection = refusedPayload?.transition ?? refusedPayload;
+  const lines = [...notes, ...(refusedRejection?.qcNotes ?? [])].map(formatQcNote);
+  return {
+    reason: refusedRejection?.reason ?? reason,
+    qcNotes: (refusedRejection ? [...new Set(lines)] : lines).join('\n'),
+  };
+}
+
+const RejectionForm = ({ delivery, navigation, refused }) => {
   const dispatch = useDispatch();
   const [isEditing] = useState(delivery.status === 'rejected');
   const [version] = useState(delivery.version);
@@ -47,7 +58,7 @@ const RejectionForm = ({ delivery, navigation }) => {
   const key = { projectId: delivery.projectId, deliveryId: delivery.id, version };
   const form = useValidatedForm({
     schema: formSchema,
-    defaultValues: { reason: delivery.rejectionReason, qcNotes: formatQcNotes(previousNotes) },
+    defaultValues: getInitialValues(delivery.rejectionReason, previousNotes, refused.payload),
     onSubmit: async values => {
       const qcNotes = assignQcNoteIds(parseQcNotes(values.qcNotes), previousNotes, createId);
       const rejection = { reason: values.reason, qcNotes };
@@ -57,6 +68,7 @@ const RejectionForm = ({ delivery, navigation }) => {
           ? submitMutation('updateRejection', { ...key, ...rejection })
           : submitMutation('setDeliveryStatus', { ...key, transition }),
       );
+      await refused.discardRefusedEntry();
       navigation.goBack();
     },
   });
@@ -82,9 +94,10 @@ const RejectionForm = ({ delivery, navigation }) => {
 };
 
 export const RejectionScreen = ({ route, navigation }) => {
-  const { delivery, status } = useDelivery(route.params);
+  const refused = useRefusedRecord(route.params.refusedEntryId);
+  const { delivery, status } = useDelivery(refused.payload ?? route.params);
   return delivery ? (
-    <RejectionForm delivery={delivery} navigation={navigation} />
+    <RejectionForm delivery={delivery} navigation={navigation} refused={refused} />
   ) : (
     <UnavailableScreen status={status} />
   );

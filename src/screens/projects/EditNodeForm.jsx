@@ -8,22 +8,27 @@ import { submitMutation } from '../../store/sync/thunks';
 import { hasOwnTitle } from '../departments/nodeLabels';
 import { NodeFields } from './NodeFields';
 
-export const EditNodeForm = ({ node }) => {
-  const { id: nodeId, projectId, type, number, dueDate } = node;
+/** `refused` is from `useRefusedRecord`. */
+export const EditNodeForm = ({ node, refused }) => {
+  const refusedFields = refused.payload?.fields;
+  const initialNode = { ...node, ...refusedFields };
+  const { id: nodeId, projectId, type, number, dueDate } = initialNode;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const form = useValidatedForm({
     schema: type === 'episode' ? episodeFieldsSchema : nodeFieldsSchema,
-    defaultValues: { title: hasOwnTitle(node) ? node.title : '', number, dueDate },
+    defaultValues: { title: hasOwnTitle(initialNode) ? initialNode.title : '', number, dueDate },
     onSubmit: async (values, changedFields) => {
       const hasNewTitle = 'title' in changedFields || (!values.title && 'number' in changedFields);
       const fields = {
+        ...refusedFields,
         ...changedFields,
         ...(hasNewTitle && { title: getNodeFields(values).title }),
       };
       if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateNode', { projectId, nodeId, fields }));
       }
+      await refused.discardRefusedEntry();
       navigation.goBack();
     },
   });

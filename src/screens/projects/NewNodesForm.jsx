@@ -4,7 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatCount } from '@postreel/functions/domain/format';
 import { createId } from '@postreel/functions/domain/ids';
-import { buildNewNodes, newNodesFormSchema } from '@postreel/functions/domain/projects/nodeForm';
+import {
+  buildNewNodes,
+  getNewNodesInput,
+  newNodesFormSchema,
+} from '@postreel/functions/domain/projects/nodeForm';
 import { getNextEpisodeNumber } from '@postreel/functions/domain/projects/nodes';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -23,13 +27,15 @@ import { ProgressDestinationField } from './ProgressDestinationField';
 const MODE_OPTIONS = getLabelOptions({ episode: 'One episode', range: 'Several episodes' });
 const SUBMIT_LABELS = { branch: 'Add branch', episode: 'Add episode', range: 'Add episodes' };
 
-export const NewNodesForm = ({ project, initialParentId, type }) => {
+/** `refused` is from `useRefusedRecord`. */
+export const NewNodesForm = ({ project, initialParentId, type, refused }) => {
   const projectId = project.id;
   const isEpisode = type === 'episode';
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const nodes = useSelector(state => selectSortedNodes(state, projectId));
-  const [idPrefix] = useState(createId);
+  const refusedInput = refused.payload && getNewNodesInput(refused.payload);
+  const [idPrefix] = useState(() => refusedInput?.idPrefix ?? createId());
   const form = useValidatedForm({
     schema: newNodesFormSchema,
     defaultValues: {
@@ -42,6 +48,7 @@ export const NewNodesForm = ({ project, initialParentId, type }) => {
       intervalDayCount: 7,
       sourceNodeId: null,
       progressDestination: isEpisode ? 'first_node' : 'main_branch',
+      ...refusedInput?.values,
     },
     onSubmit: createNodes,
   });
@@ -65,6 +72,7 @@ export const NewNodesForm = ({ project, initialParentId, type }) => {
       progressDestination: values.progressDestination,
     };
     await dispatch(submitMutation('createNodes', payload));
+    await refused.discardRefusedEntry();
     navigation.goBack();
     showToast(`${formatCount(payload.nodes.length, type)} added`);
   }

@@ -4,17 +4,19 @@ import { selectNode } from '../../store/projects/nodeSelectors';
 import { selectProject } from '../../store/projects/selectors';
 import { EditNodeForm } from './EditNodeForm';
 import { NewNodesForm } from './NewNodesForm';
+import { useRefusedRecord } from './useRefusedRecord';
 
 export const NodeFormScreen = ({ route }) => {
-  const { projectId, parentId = null, nodeId, type } = route.params;
+  const refused = useRefusedRecord(route.params.refusedEntryId);
+  const { projectId, parentId = null, nodeId, type } = refused.payload ?? route.params;
   const project = useSelector(state => selectProject(state, projectId));
   const node = useSelector(state => selectNode(state, projectId, nodeId));
   if (!project || (nodeId && !node)) {
     return <UnavailableScreen />;
   }
   return node ? (
-    <EditNodeForm node={node} />
+    <EditNodeForm node={node} refused={refused} />
   ) : (
-    <NewNodesForm project={project} initialParentId={parentId} type={type} />
+    <NewNodesForm project={project} initialParentId={parentId} type={type} refused={refused} />
   );
 };

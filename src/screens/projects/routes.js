@@ -1,4 +1,6 @@
 import { canCoordinate } from '@postreel/functions/domain/permissions';
+import { RefusedChecklistScreen } from '../checklists/RefusedChecklistScreen';
+import { RefusedNoteScreen } from '../notes/RefusedNoteScreen';
 import { NodeFormScreen } from './NodeFormScreen';
 import { ProjectFormScreen } from './ProjectFormScreen';
 import { ProjectScreen } from './ProjectScreen';
@@ -14,4 +16,6 @@ export const projectsRoutes = [
   { name: 'ProjectForm', component: ProjectFormScreen, isPermitted: canCoordinate },
   { name: 'NodeForm', component: NodeFormScreen, isPermitted: canCoordinate },
   { name: 'ProjectTeam', component: ProjectTeamScreen, path: 'projects/:projectId/team' },
+  { name: 'RefusedNote', component: RefusedNoteScreen },
+  { name: 'RefusedChecklist', component: RefusedChecklistScreen, isPermitted: canCoordinate },
 ];
