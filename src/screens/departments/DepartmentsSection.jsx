@@ -7,6 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { DepartmentMenu } from './DepartmentMenu';
 import { DepartmentRow } from './DepartmentRow';
 import { DepartmentsSheet } from './DepartmentsSheet';
+import { EmptyTeamNotice } from './EmptyTeamNotice';
 import { useCanSetPercent } from './useCanSetPercent';
 
 export const DepartmentsSection = ({ project, node, departments, canManage, onEditPercent }) => {
@@ -21,6 +22,9 @@ export const DepartmentsSection = ({ project, node, departments, canManage, onEd
   return (
     <View>
       <SectionHeader title="Departments" action={canManage && hasDepartments && editAction} />
+      {canManage && hasDepartments && project.memberIds.length <= 1 && (
+        <EmptyTeamNotice projectId={project.id} />
+      )}
       {hasDepartments ? (
         <RowGroup>
           {departments.map(department => (

@@ -1,44 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { toggleItem } from '@postreel/functions/domain/arrays';
 import { AddButton } from '../../components/AddButton';
-import { useMemberOptions } from '../../components/form/options';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Text } from '../../components/Text';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
-import { useMutation } from '../../components/useMutation';
 import { selectActiveMembers } from '../../store/members/selectors';
 import { selectCanManageProject } from '../../store/projects/nodeSelectors';
 import { selectProject } from '../../store/projects/selectors';
 import { useProjectRecords } from '../../store/projects/useProjectRecords';
 import { useCoreStatus } from '../../store/sync/useSubscription';
+import { AddPeopleSheet } from './AddPeopleSheet';
 import { TeamMemberCard } from './TeamMemberCard';
-
-const AddPeopleSheet = ({ project, onClose }) => {
-  const applyMutation = useMutation();
-  const options = useMemberOptions().filter(option => !project.memberIds.includes(option.value));
-  const [uids, setUids] = useState([]);
-
-  const addSelectedMembers = () => {
-    onClose();
-    if (uids.length > 0) {
-      applyMutation('addTeamMembers', { projectId: project.id, uids });
-    }
-  };
-
-  return (
-    <OptionSheet
-      title="Add people"
-      options={options}
-      selectedValues={uids}
-      onSelect={uid => setUids(toggleItem(uids, uid))}
-      onClose={addSelectedMembers}
-    />
-  );
-};
 
 export const ProjectTeamScreen = ({ route }) => {
   const { projectId } = route.params;
