@@ -19,7 +19,8 @@ import { ChecklistSummary } from './ChecklistSummary';
 import { NodeChecklistRow } from './NodeChecklistRow';
 import { useNodeChecklists } from './useNodeChecklists';
 
-export const ChecklistTab = ({ projectId, nodeId }) => {
+/** With `isCreating`, the tab opens with the form for new items. */
+export const ChecklistTab = ({ projectId, nodeId, isCreating }) => {
   const dispatch = useDispatch();
   const applyMutation = useMutation();
   const status = useProjectRecords(projectId, 'checklistItems');
@@ -27,7 +28,7 @@ export const ChecklistTab = ({ projectId, nodeId }) => {
   const nodeChecklists = useNodeChecklists(projectId, nodeId);
   const rows = [...items, ...nodeChecklists];
   const canManage = useSelector(state => selectCanManageProject(state, projectId));
-  const [newIdPrefix, setNewIdPrefix] = useState(null);
+  const [newIdPrefix, setNewIdPrefix] = useState(isCreating && canManage ? createId : null);
   const [menuItem, setMenuItem] = useState(null);
   const [editedItem, setEditedItem] = useState(null);
   const addAction = { label: 'Add items', onPress: () => setNewIdPrefix(createId()) };

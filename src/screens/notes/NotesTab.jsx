@@ -14,7 +14,10 @@ import { selectUid } from '../../store/session/sessionSlice';
 import { submitMutation } from '../../store/sync/thunks';
 import { NoteCard } from './NoteCard';
 
-export const NotesTab = ({ projectId, nodeId }) => {
+const buildNewNote = () => ({ id: createId(), isNew: true });
+
+/** With `isCreating`, the tab opens with the form for a new note. */
+export const NotesTab = ({ projectId, nodeId, isCreating }) => {
   const dispatch = useDispatch();
   const applyMutation = useMutation();
   const status = useProjectRecords(projectId, 'notes');
@@ -22,11 +25,8 @@ export const NotesTab = ({ projectId, nodeId }) => {
   const canWrite = useSelector(state => selectIsProjectActive(state, projectId));
   const uid = useSelector(selectUid);
   const [menuNote, setMenuNote] = useState(null);
-  const [editedNote, setEditedNote] = useState(null);
-  const addAction = {
-    label: 'New note',
-    onPress: () => setEditedNote({ id: createId(), isNew: true }),
-  };
+  const [editedNote, setEditedNote] = useState(isCreating && canWrite ? buildNewNote : null);
+  const addAction = { label: 'New note', onPress: () => setEditedNote(buildNewNote()) };
 
   const saveNote = body => {
     const payload = { projectId, noteId: editedNote.id, body };

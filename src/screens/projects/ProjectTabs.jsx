@@ -21,6 +21,7 @@ export const ProjectTabs = ({ project, node, nodesStatus, params }) => {
   const { width } = useWindowDimensions();
   const scope = { projectId: project.id, nodeId: node?.id ?? project.id };
   const requestedTab = TAB_NAMES.find(name => name === params.tab);
+  const creatingTab = params.isCreating ? requestedTab : null;
 
   const renderTabBar = ({ state, navigation }) => (
     <ProjectTabBar projectId={project.id} state={state} navigation={navigation} />
@@ -51,8 +52,12 @@ export const ProjectTabs = ({ project, node, nodesStatus, params }) => {
         {() => <DepartmentsTab project={project} node={node} nodesStatus={nodesStatus} />}
       </Tab.Screen>
       <Tab.Screen name="Deliveries">{() => <DeliveriesTab {...scope} />}</Tab.Screen>
-      <Tab.Screen name="Notes">{() => <NotesTab {...scope} />}</Tab.Screen>
-      <Tab.Screen name="Checklists">{() => <ChecklistTab {...scope} />}</Tab.Screen>
+      <Tab.Screen name="Notes">
+        {() => <NotesTab {...scope} isCreating={creatingTab === 'Notes'} />}
+      </Tab.Screen>
+      <Tab.Screen name="Checklists">
+        {() => <ChecklistTab {...scope} isCreating={creatingTab === 'Checklists'} />}
+      </Tab.Screen>
       <Tab.Screen name="Chat">
         {() => <FocusAwareChatTab projectId={project.id} messageId={params.messageId} />}
       </Tab.Screen>
