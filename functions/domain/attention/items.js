@@ -35,6 +35,11 @@ function describeDueDate(name, dueDate, today) {
   return `${name} is ${formatDueDate(dueDate, today).replace('Due', 'due')}`;
 }
 
+/** Episode numbers repeat between seasons, so an episode is named with its branch. */
+function getBranchTitle(node, nodesById) {
+  return nodesById.get(node?.parentId)?.title;
+}
+
 function describeDelivery(delivery, risk, clock) {
   const { title, dueDate, qcNotes, recipientType } = delivery;
   if (risk === 'rejected') {
@@ -57,7 +62,7 @@ function listDeliveryItems({ project, nodesById, deliveries, isResponsible, cloc
       return [];
     }
     const { title, detail } = describeDelivery(delivery, risk, clock);
-    const details = [project.name, node?.title, detail];
+    const details = [project.name, getBranchTitle(node, nodesById), node?.title, detail];
     const { dueDate } = delivery;
     return buildItem({ type: 'delivery', risk, record: delivery, dueDate, title, details });
   });
@@ -82,7 +87,7 @@ function listTaskItems({ project, nodesById, tasks, isResponsible, clock: { toda
     );
 }
 
-function listNodeItems({ project, nodes, isResponsible, clock: { today } }) {
+function listNodeItems({ project, nodes, nodesById, isResponsible, clock: { today } }) {
   const childrenByParentId = groupBy(nodes, node => node.parentId);
   return nodes.flatMap(node => {
     const { dueDate } = node;
@@ -93,7 +98,7 @@ function listNodeItems({ project, nodes, isResponsible, clock: { today } }) {
       return [];
     }
     const title = describeDueDate(node.title, dueDate, today);
-    const details = [project.name, `${percent}% done`];
+    const details = [project.name, getBranchTitle(node, nodesById), `${percent}% done`];
     return buildItem({ type: 'node', risk, record: node, dueDate, title, details });
   });
 }
