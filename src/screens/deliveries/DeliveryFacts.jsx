@@ -10,10 +10,9 @@ import { ProjectLinkRow } from '../../components/ProjectLinkRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { showError } from '../../components/toasts';
-import { selectToday } from '../../store/clock/clockSlice';
+import { getLocalDate, selectToday } from '../../store/clock/clockSlice';
 import { selectDelivery, selectRedelivery } from '../../store/deliveries/selectors';
 import { selectMemberName } from '../../store/members/selectors';
-import { formatInstant } from '../../utils/formatInstant';
 import { isOverdue, RECIPIENT_TYPE_LABELS } from './deliveryText';
 
 const FactRow = ({ icon, tone = 'neutral', ...props }) => (
@@ -48,7 +47,9 @@ export const DeliveryFacts = ({ delivery }) => {
         title={joinParts(formatDate(dueDate, today), dueTime)}
         subtitle={delivery.status === 'pending' ? formatDueDate(dueDate, today) : 'Due date'}
       />
-      {sentAt && <FactRow icon="send" title={formatInstant(sentAt, today)} subtitle="Sent" />}
+      {sentAt && (
+        <FactRow icon="send" title={formatDate(getLocalDate(sentAt), today)} subtitle="Sent" />
+      )}
       {Boolean(format) && <FactRow icon="insert-drive-file" title={format} subtitle="Format" />}
       {Boolean(recipient) && (
         <FactRow

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { IMPORT_FIELDS } from '@postreel/functions/domain/imports/fields';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { MappingRow } from './MappingRow';
 
 const NO_COLUMN = { value: null, label: 'Not imported' };
@@ -25,6 +26,9 @@ export const ColumnMapping = ({ preview: { request, layout }, isDisabled, onChan
   const fields = IMPORT_FIELDS[kind].filter(
     field => isExpanded || field.isRequired || layout.columns[field.name] !== null,
   );
+  const unusedLabels = columnOptions
+    .filter(({ value }) => !Object.values(layout.columns).includes(value))
+    .map(({ label }) => label);
 
   return (
     <View>
@@ -68,6 +72,11 @@ export const ColumnMapping = ({ preview: { request, layout }, isDisabled, onChan
           />
         ))}
       </RowGroup>
+      {unusedLabels.length > 0 && (
+        <Text variant="caption" color="muted" numberOfLines={3} className="pt-2">
+          {`Left out: ${unusedLabels.join(', ')}`}
+        </Text>
+      )}
     </View>
   );
 };
