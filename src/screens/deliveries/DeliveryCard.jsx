@@ -41,17 +41,19 @@ export const DeliveryCard = ({ delivery, nodeId, selection, onStartVersion }) =>
         onLongPress={canManage ? toggleSelection : undefined}
         className="gap-0.5 p-3"
       >
-        <View className="flex-row items-start gap-2">
-          {selection.isActive && (
-            <Icon
-              name={isSelected ? 'check-box' : 'check-box-outline-blank'}
-              size={22}
-              color={isSelected ? 'primary' : 'muted'}
-            />
-          )}
-          <Text variant="strong" numberOfLines={2} className="flex-1">
-            {formatDeliveryTitle(delivery)}
-          </Text>
+        <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
+          <View className="max-w-full flex-row gap-2">
+            {selection.isActive && (
+              <Icon
+                name={isSelected ? 'check-box' : 'check-box-outline-blank'}
+                size={22}
+                color={isSelected ? 'primary' : 'muted'}
+              />
+            )}
+            <Text variant="strong" numberOfLines={2} className="shrink">
+              {formatDeliveryTitle(delivery)}
+            </Text>
+          </View>
           <View className="flex-row items-center gap-1.5">
             <SyncMark documentId={id} />
             <StatusPill status={status} />

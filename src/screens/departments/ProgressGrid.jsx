@@ -12,13 +12,21 @@ import { useCanSetPercent } from './useCanSetPercent';
 
 const HORIZONTAL_PADDING = 54;
 const CUT_COLUMN_SHARE = 0.65;
-const SHORT_TEXT_LENGTH = 7;
+const LABEL_WIDTHS = { short: 46, medium: 60, long: 96 };
+const MIN_CELL_WIDTHS = { short: 44, medium: 52, long: 74 };
+
+function getLengthClass(texts) {
+  const length = Math.max(0, ...texts.map(text => text.length));
+  if (length <= 5) {
+    return 'short';
+  }
+  return length <= 7 ? 'medium' : 'long';
+}
 
 /** Columns share the spare width. Where they do not fit, a cut one shows that the grid scrolls. */
 function getColumnWidths(windowWidth, rows, departments) {
-  const isShort = text => text.length <= SHORT_TEXT_LENGTH;
-  const labelWidth = rows.every(row => isShort(getShortLabel(row.node))) ? 60 : 96;
-  const minCellWidth = departments.every(department => isShort(department.name)) ? 52 : 74;
+  const labelWidth = LABEL_WIDTHS[getLengthClass(rows.map(row => getShortLabel(row.node)))];
+  const minCellWidth = MIN_CELL_WIDTHS[getLengthClass(departments.map(({ name }) => name))];
   const availableWidth = windowWidth - HORIZONTAL_PADDING - labelWidth;
   const fittingCount = Math.floor(availableWidth / minCellWidth);
   const visibleCount =

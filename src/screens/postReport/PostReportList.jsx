@@ -17,22 +17,28 @@ import { Text } from '../../components/Text';
 import { selectActiveProjects, selectProjectPercent } from '../../store/projects/selectors';
 import { selectDocuments } from '../../store/sync/selectors';
 import { useCoreStatus } from '../../store/sync/useSubscription';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 import { includesText } from '../../utils/text';
 
 const MIN_SEARCHABLE_COUNT = 9;
 
 const ProjectRow = ({ project }) => {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const percent = useSelector(state => selectProjectPercent(state, project.id));
   const tasks = useSelector(state => selectDocuments(state, 'tasks', project.id));
   const deliveries = useSelector(state => selectDocuments(state, 'deliveries', project.id));
   const acceptedCount = summarizeDeliveries(deliveries).counts.accepted;
+  const countTexts = [
+    deliveries.length > 0 && `${acceptedCount} of ${deliveries.length} accepted`,
+    formatCount(tasks.filter(isTaskOpen).length, 'open task'),
+  ].filter(Boolean);
   return (
     <Card
       className="flex-row items-center gap-3 p-3"
       onPress={() => navigation.push('PostReport', { projectId: project.id })}
     >
-      <ProjectCover project={project} size="medium" />
+      <ProjectCover project={project} size={isNarrow ? 'small' : 'medium'} />
       <View className="flex-1">
         <Text variant="heading" numberOfLines={2}>
           {project.name}
@@ -40,12 +46,9 @@ const ProjectRow = ({ project }) => {
         <Text variant="caption" color="muted" numberOfLines={1}>
           {joinParts(project.kind, project.client)}
         </Text>
-        <View className="flex-row flex-wrap gap-x-2.5 pt-0.5">
-          {deliveries.length > 0 && (
-            <Text variant="small">{`${acceptedCount} of ${deliveries.length} accepted`}</Text>
-          )}
-          <Text variant="small">{formatCount(tasks.filter(isTaskOpen).length, 'open task')}</Text>
-        </View>
+        <Text variant="small" className="pt-0.5">
+          {isNarrow ? countTexts.join('\n') : joinParts(...countTexts)}
+        </Text>
       </View>
       <ProgressRing percent={percent} label="Progress" />
     </Card>

@@ -2,6 +2,20 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
+
+const MAX_NARROW_TITLE_LENGTH = 8;
+
+const FigureValue = ({ figure: { value, tone } }) => {
+  const isTooLong = useIsNarrowScreen() && value.length > MAX_NARROW_TITLE_LENGTH;
+  return (
+    <View className="min-h-[30px] justify-center">
+      <Text variant={isTooLong ? 'heading' : 'title'} color={tone ? `on-${tone}` : 'text'}>
+        {value}
+      </Text>
+    </View>
+  );
+};
 
 /** `figures` are `{ label, value, caption, tone? }`. With `onPress`, each is a button. */
 export const FigureTiles = ({ figures, onPress }) => (
@@ -18,9 +32,7 @@ export const FigureTiles = ({ figures, onPress }) => (
           </Text>
           {onPress && <Icon name="chevron-right" size={18} color="muted" />}
         </View>
-        <Text variant="title" color={figure.tone ? `on-${figure.tone}` : 'text'}>
-          {figure.value}
-        </Text>
+        <FigureValue figure={figure} />
         <Text variant="small" color="muted">
           {figure.caption}
         </Text>

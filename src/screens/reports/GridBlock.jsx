@@ -1,7 +1,9 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { joinParts } from '@postreel/functions/domain/format';
 import { formatChange, getCellTone } from '@postreel/functions/domain/reports/blocks';
 import { Pill } from '../../components/Pill';
+import { Divider } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { BlockCard } from './BlockCard';
 
@@ -11,7 +13,7 @@ const GridRow = ({ columns, row }) => {
     .map((name, index) => ({ name, percent: row.percents[index] }))
     .filter(({ percent }) => percent !== null && percent < 100);
   return (
-    <View className="gap-1.5 py-2">
+    <View className="gap-1.5 py-2.5">
       <View className="flex-row items-center gap-2">
         <Text variant="strong" className="flex-1">
           {row.label}
@@ -38,7 +40,10 @@ const GridRow = ({ columns, row }) => {
 export const GridBlock = ({ title, columns, rows, omittedRowCount }) => (
   <BlockCard title={title} omittedRowCount={omittedRowCount}>
     {rows.map((row, index) => (
-      <GridRow key={index} columns={columns} row={row} />
+      <Fragment key={index}>
+        {index > 0 && <Divider />}
+        <GridRow columns={columns} row={row} />
+      </Fragment>
     ))}
   </BlockCard>
 );
