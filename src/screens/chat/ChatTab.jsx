@@ -29,7 +29,7 @@ export const ChatTab = ({ projectId, messageId, isFocused }) => {
           <View className="p-3">
             <Notice
               tone="neutral"
-              icon="archive"
+              icon="inventory-2"
               message="This project is archived, so its chat is read-only."
             />
           </View>

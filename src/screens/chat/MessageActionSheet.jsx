@@ -22,7 +22,7 @@ export const MessageActionSheet = ({ message, isArchived, onClose }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const submitEdit = useMutation();
+  const applyMutation = useMutation();
   const { clipboard } = useServices();
   const isOwn = useSelector(selectUid) === message.senderUid;
   const canCoordinate = useSelector(selectCanCoordinate);
@@ -38,7 +38,7 @@ export const MessageActionSheet = ({ message, isArchived, onClose }) => {
     });
   const handleDelete = async () => {
     if (await confirm(DELETE_QUESTION)) {
-      await submitEdit('deleteMessage', { projectId, messageId });
+      await applyMutation('deleteMessage', { projectId, messageId });
     }
   };
 

@@ -16,7 +16,7 @@ export const DeliveryActions = ({ delivery }) => {
   const { id: deliveryId, projectId, status, version } = delivery;
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const member = useSelector(selectMember);
   const isActive = useSelector(state => selectIsProjectActive(state, projectId));
   const canManage = useSelector(state => selectCanManageProject(state, projectId));
@@ -24,7 +24,7 @@ export const DeliveryActions = ({ delivery }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const setStatus = nextStatus =>
-    mutate('setDeliveryStatus', {
+    applyMutation('setDeliveryStatus', {
       projectId,
       deliveryId,
       version,

@@ -8,7 +8,7 @@ import { useMutation } from '../../components/useMutation';
 export const DeliveryMenu = ({ delivery }) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const [isOpen, setIsOpen] = useState(false);
   const key = { projectId: delivery.projectId, deliveryId: delivery.id };
 
@@ -19,7 +19,7 @@ export const DeliveryMenu = ({ delivery }) => {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await mutate('deleteDelivery', key))) {
+    if (isConfirmed && (await applyMutation('deleteDelivery', key))) {
       navigation.goBack();
     }
   };

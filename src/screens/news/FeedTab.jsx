@@ -54,7 +54,7 @@ export const FeedTab = ({ feed, filters, onFiltersChange }) => {
   const placeholder =
     items.length > 0 ? (
       <EmptyState
-        icon="filter-list"
+        icon="filter-list-off"
         title="No stories match"
         message={`Nothing in the last 30 days for ${filterText}.`}
         action={{ label: 'Clear filters', onPress: () => onFiltersChange(NO_FILTERS) }}

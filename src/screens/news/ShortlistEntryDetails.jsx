@@ -17,7 +17,7 @@ import { SHORTLIST_STATUS_TONES } from './appearance';
 export const ShortlistEntryDetails = ({ entry, noteLineCount, onEdit }) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const creatorName = useSelector(state => selectMemberName(state, entry.createdBy));
   const name = getBriefName(entry.brief);
 
@@ -32,7 +32,7 @@ export const ShortlistEntryDetails = ({ entry, noteLineCount, onEdit }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutate('deleteShortlistEntry', { newsId: entry.id });
+      applyMutation('deleteShortlistEntry', { newsId: entry.id });
     }
   };
 

@@ -20,7 +20,7 @@ export const ShortlistTab = ({ status, onOpenFeed }) => {
 
   const placeholder = hasEntries ? (
     <EmptyState
-      icon="filter-list"
+      icon="filter-list-off"
       title="Nothing here"
       message={`No opportunity is marked ${SHORTLIST_STATUS_LABELS[statusFilter]}.`}
       action={{ label: 'Show all', onPress: () => setStatusFilter(null) }}

@@ -20,11 +20,11 @@ function getTargetRoute({ type, projectId, targetId }) {
 /** Both actions take a notification document or the payload of its push. */
 export function useNotificationActions() {
   const navigation = useNavigation();
-  const submit = useMutation();
+  const applyMutation = useMutation();
 
   return useMemo(() => {
     const markRead = notifications =>
-      submit('markNotificationsRead', {
+      applyMutation('markNotificationsRead', {
         notifications: notifications.map(({ id, projectId }) => ({ id, projectId })),
       });
 
@@ -35,5 +35,5 @@ export function useNotificationActions() {
     };
 
     return { markRead, openNotification };
-  }, [navigation, submit]);
+  }, [navigation, applyMutation]);
 }

@@ -13,7 +13,7 @@ import { ProjectFields } from './ProjectFields';
 import { useDateShiftOffer } from './useDateShiftOffer';
 
 export const EditProjectForm = ({ project }) => {
-  const { id: projectId, name, kind, client, startDate, deliveryDate } = project;
+  const projectId = project.id;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const changeDepartments = useDepartmentChange({ projectId, nodeId: projectId });
@@ -22,15 +22,7 @@ export const EditProjectForm = ({ project }) => {
 
   const form = useValidatedForm({
     schema: projectFormSchema,
-    defaultValues: {
-      name,
-      kind,
-      client,
-      startDate,
-      deliveryDate,
-      departments,
-      departmentDraft: '',
-    },
+    defaultValues: { ...project, departmentDraft: '' },
     onSubmit: async (values, changedFields) => {
       assertDateOrder(values);
       if (!(await changeDepartments(departments, getDepartmentNames(values)))) {

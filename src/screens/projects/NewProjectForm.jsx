@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { createId } from '@postreel/functions/domain/ids';
 import { getDepartmentNames } from '@postreel/functions/domain/projects/departments';
+import { projectFieldsSchema } from '@postreel/functions/domain/projects/schemas';
 import { newProjectFormSchema } from '@postreel/functions/domain/templates/projectForm';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
@@ -37,9 +38,8 @@ export const NewProjectForm = ({ initialValues }) => {
   const template = useProjectTemplate(form, projectId);
 
   async function createProject(values) {
-    const { name, kind, client, startDate, deliveryDate } = values;
-    const departments = getDepartmentNames(values);
-    const payload = { projectId, name, kind, client, startDate, deliveryDate, departments };
+    const fields = projectFieldsSchema.strip().parse(values);
+    const payload = { ...fields, projectId, departments: getDepartmentNames(values) };
     await dispatch(
       values.source === 'blank'
         ? submitMutation('createProject', payload)

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { joinParts } from '@postreel/functions/domain/format';
-import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { canCoordinate, hasReportAction } from '@postreel/functions/domain/permissions';
 import { ALL_PROJECTS_LABEL } from '@postreel/functions/domain/reports/describeReport';
 import {
@@ -15,7 +13,6 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { Notice } from '../../components/Notice';
-import { ProjectCover } from '../../components/ProjectCover';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { selectToday } from '../../store/clock/clockSlice';
@@ -23,6 +20,7 @@ import { selectMember } from '../../store/members/selectors';
 import { selectProjects } from '../../store/projects/selectors';
 import { selectProjectRange } from '../../store/reports/selectors';
 import { getMonthRange } from '../../utils/dateRanges';
+import { getProjectOption } from '../projects/getProjectOption';
 import { getLastSevenDays, PeriodField } from './PeriodField';
 import { REPORT_TYPE_DETAILS } from './reportTypes';
 
@@ -32,12 +30,7 @@ function useReportProjectOptions() {
   return useMemo(
     () => [
       { value: null, label: ALL_PROJECTS_LABEL, description: 'Every project that you can open' },
-      ...projects.map(project => ({
-        value: project.id,
-        label: project.name,
-        description: joinParts(project.kind, PROJECT_STATUS_LABELS[project.status]),
-        leading: <ProjectCover project={project} />,
-      })),
+      ...projects.map(getProjectOption),
     ],
     [projects],
   );

@@ -1,13 +1,11 @@
 import { useSelector } from 'react-redux';
-import { joinParts } from '@postreel/functions/domain/format';
-import { PROJECT_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { BUILT_IN_TEMPLATES } from '@postreel/functions/domain/templates/builtInTemplates';
 import { NumberField } from '../../components/form/NumberField';
 import { RadioRowsField } from '../../components/form/RadioRowsField';
 import { SelectField } from '../../components/form/SelectField';
 import { IconTile } from '../../components/IconTile';
-import { ProjectCover } from '../../components/ProjectCover';
 import { selectProjects } from '../../store/projects/selectors';
+import { getProjectOption } from '../projects/getProjectOption';
 import { StructureItems } from './StructureItems';
 
 function getSourceOptions(kind, hasProjects) {
@@ -31,15 +29,6 @@ function getSourceOptions(kind, hasProjects) {
       leading: <IconTile icon="content-copy" tone="review" />,
     },
   ].filter(Boolean);
-}
-
-function getProjectOption(project) {
-  return {
-    value: project.id,
-    label: project.name,
-    description: joinParts(project.kind, PROJECT_STATUS_LABELS[project.status]),
-    leading: <ProjectCover project={project} />,
-  };
 }
 
 /** `template` is from `useProjectTemplate`. */
