@@ -18,6 +18,7 @@ import { selectPendingEntries } from './outboxSlice';
 import { selectCoreRequests } from './subscriptions/coreRequests';
 import { createSubscriptions } from './subscriptions/createSubscriptions';
 import { keepListening } from './subscriptions/keepListening';
+import { prefetchRecentProjects } from './subscriptions/prefetchRecentProjects';
 import { selectIsOnline, syncStarted } from './syncSlice';
 
 const FIRST_SCREEN_COLLECTIONS = ['organizations', 'projects', 'recentProjects'];
@@ -94,6 +95,17 @@ export function createSyncEngine({ store, services, scope }) {
     );
   }
 
+  /** The first sync reads the whole studio over one connection, so Home's documents go ahead of it. */
+  async function startListening() {
+    if (!cache.hasCursors()) {
+      // The listeners read the same documents, and report their own failure.
+      await prefetchRecentProjects(engine).catch(() => {});
+    }
+    if (!isClosed) {
+      subscriptions.open();
+    }
+  }
+
   async function startEngine() {
     const [localValues] = await Promise.all([
       readValues(access.storage, getAreaPrefix(scope, 'local')),
@@ -116,6 +128,7 @@ export function createSyncEngine({ store, services, scope }) {
       watchIncomingMessages(engine),
       watchDeletedPhotos(engine),
     ];
+    startListening();
   }
 
   /** Resolves once no write to storage is in progress. */

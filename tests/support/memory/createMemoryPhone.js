@@ -6,7 +6,7 @@ import { createMemoryStorage } from './createMemoryStorage.js';
 export function createMemoryPhone(
   server,
   user,
-  { commands, storage = createMemoryStorage() } = {},
+  { commands, backendOverrides, storage = createMemoryStorage() } = {},
 ) {
   const identity = server.createSession(user.uid);
   const network = { isOnline: true, shouldLoseNextResponse: false, serverClockOffset: 0 };
@@ -27,7 +27,10 @@ export function createMemoryPhone(
 
   function createServices() {
     return {
-      backend: createMemoryBackend({ server, identity, network, commands }),
+      backend: {
+        ...createMemoryBackend({ server, identity, network, commands }),
+        ...backendOverrides,
+      },
       connectivity: { subscribe: subscribeToConnectivity },
       logError: (message, error) => loggedErrors.push({ message, error }),
       storage,

@@ -194,6 +194,7 @@ export function createDocumentCache({ store, storage, scope, logError }) {
   return {
     open: () => queueUnlessClosed(groupStore.loadIndex),
     getCursor: cursorKey => index.cursors[cursorKey],
+    hasCursors: () => Object.keys(index.cursors).length > 0,
     getHistoryStart,
     extendHistory,
     isQueryLoaded,

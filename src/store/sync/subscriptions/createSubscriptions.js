@@ -32,7 +32,7 @@ export function createSubscriptions(context) {
   // A request stays ready until the user's projects change, and every render asks for its status.
   let readyRequests = new WeakSet();
   let isReconcileScheduled = false;
-  let isClosed = false;
+  let isOpen = false;
 
   function getTargets(request) {
     const state = store.getState();
@@ -80,7 +80,7 @@ export function createSubscriptions(context) {
   function reconcileListeners() {
     isReconcileScheduled = false;
     const targets =
-      isClosed || !selectServerMember(store.getState())
+      !isOpen || !selectServerMember(store.getState())
         ? []
         : [...registrations].flatMap(({ request }) => getTargets(request));
     const uncoveredTargets = new Map(targets.map(target => [target.key, target]));
@@ -171,12 +171,19 @@ export function createSubscriptions(context) {
     refreshTargets();
   }
 
+  /** Requests get no listener before this call. */
+  function openSubscriptions() {
+    isOpen = true;
+    scheduleReconcile();
+  }
+
   function closeSubscriptions() {
-    isClosed = true;
+    isOpen = false;
     stopListeners();
   }
 
   return {
+    open: openSubscriptions,
     subscribe: addSubscription,
     getStatus,
     observeStatus,

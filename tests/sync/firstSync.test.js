@@ -1,0 +1,52 @@
+import { buildProjectPayload } from '../../dev/studio/builders.js';
+import { selectRecentProjects } from '../../src/store/projects/selectors.js';
+import { createMemoryServer } from '../support/memory/createMemoryServer.js';
+import { createTestClient, settleTimers } from './createTestClient.js';
+
+let server;
+let coordinator;
+let client;
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  server = createMemoryServer();
+  coordinator = await server.addMember({ role: 'coordinator', projectIds: [] });
+  for (const projectId of ['alpha', 'beta']) {
+    await coordinator.applyMutation('createProject', buildProjectPayload({ projectId }));
+  }
+  await server.writeDocument('recentProjects', {
+    id: `${coordinator.uid}_beta`,
+    uid: coordinator.uid,
+    projectId: 'beta',
+    openedAt: Date.now(),
+  });
+});
+afterEach(async () => {
+  await client.stop();
+  vi.useRealTimers();
+});
+
+test('the recent projects show before any listener has answered', async () => {
+  const backendOverrides = { subscribeToQuery: () => () => {} };
+  client = await createTestClient(server, coordinator, { backendOverrides });
+  expect(selectRecentProjects(client.getState())).toMatchObject([{ id: 'beta' }]);
+});
+
+test('the listeners start even if reading the recent projects fails', async () => {
+  const backendOverrides = { queryDocuments: () => Promise.reject(new Error('unavailable')) };
+  client = await createTestClient(server, coordinator, { backendOverrides });
+  expect(client.listDocuments('projects')).toHaveLength(2);
+});
+
+test('a later launch does not wait for that read', async () => {
+  const backendOverrides = {};
+  client = await createTestClient(server, coordinator, { backendOverrides });
+  await settleTimers();
+  backendOverrides.queryDocuments = () => new Promise(() => {});
+  await client.restart();
+
+  await server.writeDocument('tasks', { projectId: 'alpha', title: 'Conform reel 2' });
+  await settleTimers();
+
+  expect(client.listDocuments('tasks', 'alpha')).toHaveLength(1);
+});
