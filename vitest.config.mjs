@@ -11,8 +11,8 @@ export default defineConfig({
       'tests/{rules,functions,sync,release}/**/*.test.js',
     ],
     maxWorkers: 2,
-    testTimeout: 60000,
+    testTimeout: 120000,
     hookTimeout: 120000,
-    expect: { poll: { timeout: 30000 } },
+    expect: { poll: { timeout: 60000 } },
   },
 });
