@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatCount, joinParts } from '@postreel/functions/domain/format';
 import { FORMER_MEMBER_NAME } from '@postreel/functions/domain/labels';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
 import { Placeholder } from '../../components/Placeholder';
@@ -20,7 +22,10 @@ const WorkloadCard = ({ workload: { openCount, overdueCount }, note, ...rowProps
     <Row
       subtitle={joinParts(formatCount(openCount, 'open task'), note)}
       trailing={
-        overdueCount > 0 ? <Pill tone="danger" label={`${overdueCount} overdue`} /> : undefined
+        <View className="flex-row items-center gap-1">
+          {overdueCount > 0 && <Pill tone="danger" label={`${overdueCount} overdue`} />}
+          <Icon name="chevron-right" size={22} color="muted" />
+        </View>
       }
       {...rowProps}
     />

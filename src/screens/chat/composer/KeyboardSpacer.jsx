@@ -7,9 +7,6 @@ export const KeyboardSpacer = () => {
   const { bottom } = useSafeAreaInsets();
   // The library reports the height as a translation, so it is negative.
   const { height } = useReanimatedKeyboardAnimation();
-  const style = useAnimatedStyle(
-    () => ({ height: Math.max(-height.value, bottom) }),
-    [height, bottom],
-  );
+  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottom) }));
   return <Animated.View style={style} />;
 };
