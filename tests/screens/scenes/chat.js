@@ -31,8 +31,16 @@ async function getChatUser() {
   return (await studioPromise).admin;
 }
 
+const waitForPhoto = page =>
+  page.getByRole('article').locator('img').first().waitFor({ state: 'attached' });
+
 const chatScenes = [
-  { name: 'messages', readyText: 'Sound can start tonight' },
+  { name: 'messages', prepare: waitForPhoto, readyText: 'Sound can start tonight' },
+  {
+    name: 'photo',
+    prepare: page => waitForPhoto(page).then(() => tapButton(page, 'Open photo 1 of 2')),
+    readyText: '1 of 2',
+  },
   { name: 'empty', path: getChatPath({ id: 'empty' }), readyText: 'No messages yet' },
   {
     name: 'actions',

@@ -99,5 +99,22 @@ export const scenes = [
     },
     readyText: '7 deliveries to create',
   },
+  {
+    name: 'no-match',
+    path: TVC_PATH,
+    prepare: async page => {
+      await page.getByRole('radio', { name: 'Open' }).click();
+      await tapButton(page, 'Group and filter');
+      await page.getByRole('checkbox', { name: 'Accepted', exact: true }).click();
+      await tapButton(page, 'Show 0 deliveries');
+    },
+    readyText: 'No deliveries match',
+  },
+  {
+    name: 'add',
+    path: TVC_PATH,
+    prepare: tapButtons('Add deliveries'),
+    readyText: 'One file or package',
+  },
   { name: 'empty', path: '/projects/gilli-golu/Deliveries', readyText: 'No deliveries yet' },
 ];

@@ -56,6 +56,30 @@ export const scenes = [
     user: createEmptyArchiveAdmin,
     readyText: 'No departments yet',
   },
+  {
+    name: 'team-complete',
+    path: '/projects/long/team',
+    user: createLongTitleAdmin,
+    prepare: page => tapButton(page, 'Add people'),
+    readyText: 'Everyone is on this team',
+  },
+  {
+    name: 'list-empty',
+    path: '/projects',
+    user: async () => (await createStudio()).admin,
+    readyText: 'No projects yet',
+  },
+  { name: 'unavailable', path: '/projects/deleted', readyText: 'Not available' },
+  {
+    name: 'notes-empty',
+    path: '/projects/gilli-golu/Notes?nodeId=gilli-golu-ep9',
+    readyText: 'No notes yet',
+  },
+  {
+    name: 'checklist-empty',
+    path: '/projects/gilli-golu/Checklists?nodeId=gilli-golu-ep9',
+    readyText: 'Nothing to check yet',
+  },
   { name: 'list', path: '/projects', readyText: /8 episodes/ },
   {
     name: 'list-no-match',

@@ -2,6 +2,7 @@ import { addProject } from '../../../dev/studio/addProject.js';
 import { createStudio } from '../../../dev/studio/createStudio.js';
 import { fillField, pickDate, tapButton } from '../../e2e/actions.js';
 import { signInClient } from '../../support/client.js';
+import { setAirplaneMode } from '../../support/devices.js';
 import { buildReportRequest } from '../../support/reportBuilders.js';
 
 const SERIES_PATH = '/reports?projectId=monsoon-tapes';
@@ -54,6 +55,12 @@ export const scenes = [
       await page.getByText('Progress by episode').evaluate(node => node.scrollIntoView());
     },
     readyText: 'Episode 3',
+  },
+  {
+    ...buildPreviewScene('offline', /^Hours/, 'Couldn’t prepare the report', page =>
+      setAirplaneMode(page, true),
+    ),
+    changesDevice: true,
   },
   buildPreviewScene('deliveries', /^Deliveries/, 'awaiting a reply'),
   buildPreviewScene('hours', /^Hours/, 'Total time'),
