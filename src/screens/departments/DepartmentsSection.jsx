@@ -22,7 +22,7 @@ export const DepartmentsSection = ({ project, node, departments, canManage, onEd
   return (
     <View>
       <SectionHeader title="Departments" action={canManage && hasDepartments && editAction} />
-      {canManage && hasDepartments && project.memberIds.length <= 1 && (
+      {canManage && !node && hasDepartments && project.memberIds.length <= 1 && (
         <EmptyTeamNotice projectId={project.id} />
       )}
       {hasDepartments ? (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon';
@@ -27,19 +26,18 @@ export const Breadcrumb = ({ project, node }) => {
   return (
     <View className="flex-row items-center">
       {ancestors.map(({ id, title }) => (
-        <Fragment key={id}>
-          <Touchable
-            role="link"
-            label={`Up to ${title}`}
-            onPress={() => openAncestor(navigation, project.id, id)}
-            className="min-h-11 min-w-11 shrink justify-center"
-          >
-            <Text variant="strong" color="primary" numberOfLines={1}>
-              {title}
-            </Text>
-          </Touchable>
+        <Touchable
+          key={id}
+          role="link"
+          label={`Up to ${title}`}
+          onPress={() => openAncestor(navigation, project.id, id)}
+          className="min-h-11 min-w-11 shrink flex-row items-center"
+        >
+          <Text variant="strong" color="primary" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
           <Icon name="chevron-right" size={18} color="muted" />
-        </Fragment>
+        </Touchable>
       ))}
       <Text variant="heading" role="heading" numberOfLines={1} className="max-w-[45%] shrink-0">
         {node.title}

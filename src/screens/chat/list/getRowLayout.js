@@ -4,14 +4,14 @@ import { getLocalDate } from '../../../store/clock/clockSlice';
 const MAX_GROUP_INTERVAL_MS = 10 * MINUTE_MS;
 
 // An unsent message follows the sent ones whatever its age, so only a later date starts a day.
-function startsDay(message, previous) {
+function isDayStart(message, previous) {
   return !previous || getLocalDate(message.createdAt) > getLocalDate(previous.createdAt);
 }
 
-function continuesGroup(message, previous) {
+function isGroupContinuation(message, previous) {
   return (
     Boolean(message) &&
-    !startsDay(message, previous) &&
+    !isDayStart(message, previous) &&
     message.senderUid === previous.senderUid &&
     message.createdAt - previous.createdAt < MAX_GROUP_INTERVAL_MS
   );
@@ -22,8 +22,8 @@ export function getRowLayout(messages, index, dividerIndex) {
   const message = messages[index];
   const previous = messages[index - 1];
   return {
-    isFirstOfDay: startsDay(message, previous),
-    isFirstOfGroup: index === dividerIndex || !continuesGroup(message, previous),
-    isLastOfGroup: index + 1 === dividerIndex || !continuesGroup(messages[index + 1], message),
+    isFirstOfDay: isDayStart(message, previous),
+    isFirstOfGroup: index === dividerIndex || !isGroupContinuation(message, previous),
+    isLastOfGroup: index + 1 === dividerIndex || !isGroupContinuation(messages[index + 1], message),
   };
 }
