@@ -31,6 +31,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 60000,
+  testTimeout: 180000,
   maxWorkers: 2,
 };

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useStore } from 'react-redux';
+import { pressButton } from '../tests/app/actions';
 import { renderApp } from '../tests/app/renderApp';
 import { createMemoryPhone } from '../tests/support/memory/createMemoryPhone';
 import { createProjectFixture, PROJECT_ID } from '../tests/support/memory/createProjectFixture';
@@ -25,10 +26,6 @@ const FailingNavigator = () => {
 
 function launchApp(options) {
   renderApp(fixture.server, fixture.coordinator, { phone, path: 'projects', ...options });
-}
-
-async function pressRetry() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 }
 
 beforeEach(async () => {
@@ -57,7 +54,7 @@ describe('after a render error', () => {
   test('a retry shows the app on the same store', async () => {
     const previousStore = store;
     hasRenderError = false;
-    await pressRetry();
+    await pressButton('Try again');
     expect(await screen.findByText('Monsoon Tapes')).toBeOnTheScreen();
     expect(store).toBe(previousStore);
   });
@@ -85,7 +82,7 @@ test.each([
   await screen.findByText('Couldn’t open your data');
 
   failingMethod.mockRestore();
-  await pressRetry();
+  await pressButton('Try again');
 
   expect(await screen.findByText('Monsoon Tapes')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 // Replaces the libraries whose native code cannot run under Jest with the mocks that they publish.
 import 'react-native-gesture-handler/jestSetup';
+import './unmountAfterEach';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -27,4 +28,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
-configure({ asyncUtilTimeout: 20000 });
+// With an empty Babel cache, the first render also transforms every module that loads on demand.
+configure({ asyncUtilTimeout: 60000 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildProjectPayload } from '../../../dev/studio/builders';
 import { buildMessage, buildMessageSeries } from '../../../dev/studio/messageBuilders';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryServer } from '../../../tests/support/memory/createMemoryServer';
 import { MessageBubble } from './message/MessageBubble';
@@ -25,9 +26,6 @@ async function openChat() {
 }
 
 const typeText = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
-const pressButton = async name => {
-  fireEvent.press(await screen.findByRole('button', { name }));
-};
 const listRenderedTexts = () => [
   ...new Set(MessageBubble.mock.calls.map(([{ message }]) => message.text)),
 ];

@@ -2,14 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DAY_MS } from '@postreel/functions/domain/dates';
 import { Refusal } from '@postreel/functions/domain/Refusal';
+import { pressButton, pressControl } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createNewsServer } from '../../../tests/support/memory/createNewsServer';
 
 let server;
 let admin;
 let item;
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 beforeEach(async () => {
   ({ server, admin, item } = await createNewsServer());
@@ -27,7 +26,7 @@ test('names the filters that match nothing, and clears them', async () => {
   renderApp(server, admin, { path: 'news' });
   await pressControl('radio', 'Tamil');
   expect(await screen.findByText('Nothing in the last 30 days for Tamil.')).toBeOnTheScreen();
-  await pressControl('button', 'Clear filters');
+  await pressButton('Clear filters');
   expect(await screen.findByText(item.description)).toBeOnTheScreen();
 });
 
@@ -43,7 +42,7 @@ test('asks for a refresh of stale news, and retries after a failure', async () =
   await server.writeDocument('newsItems', { id: 'digest', refreshedAt: Date.now() - 2 * DAY_MS });
   const refreshNews = jest.fn().mockRejectedValue(new Refusal('news_unavailable', 'No answer.'));
   renderApp(server, admin, { path: 'news', commands: { refreshNews } });
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
   expect(await screen.findByText('No answer.')).toBeOnTheScreen();
   expect(refreshNews).toHaveBeenCalledTimes(2);
 });
@@ -53,7 +52,7 @@ test('opens the brief and the original of a shortlisted item after its purge', a
   server.deleteDocument('newsItems', item.id);
   Linking.openURL.mockResolvedValue(true);
   renderApp(server, admin, { path: `news/${item.id}` });
-  await pressControl('button', 'Open original');
+  await pressButton('Open original');
   expect(Linking.openURL).toHaveBeenCalledWith(item.url);
   expect(screen.getByText('Dailies')).toBeOnTheScreen();
 });
@@ -67,13 +66,13 @@ test('removes a purged item from the cache at the next launch', async () => {
   });
   const { phone } = renderApp(server, admin, { path: 'news' });
   const getStoredText = () => [...phone.storage.values.values()].join();
-  await waitFor(() => expect(getStoredText()).toContain('Old story'), { timeout: 10000 });
+  await waitFor(() => expect(getStoredText()).toContain('Old story'));
   screen.unmount();
   server.deleteDocument('newsItems', 'old');
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * DAY_MS);
 
   renderApp(server, admin, { path: 'news', phone });
 
-  await waitFor(() => expect(getStoredText()).not.toContain('Old story'), { timeout: 10000 });
+  await waitFor(() => expect(getStoredText()).not.toContain('Old story'));
   expect(getStoredText()).toContain(item.title);
 });

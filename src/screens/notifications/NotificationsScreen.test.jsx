@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildProjectPayload } from '../../../dev/studio/builders';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMediaServices } from '../../../tests/app/services/createMediaServices';
 import { createNotificationServices } from '../../../tests/app/services/createNotificationServices';
@@ -8,10 +9,6 @@ import { createMemoryServer } from '../../../tests/support/memory/createMemorySe
 let server;
 let user;
 let notification;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(async () => {
   server = createMemoryServer();

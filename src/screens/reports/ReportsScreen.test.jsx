@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPreview } from '@postreel/functions/domain/reports/buildPreview';
 import { buildProjectPayload } from '../../../dev/studio/builders';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryServer } from '../../../tests/support/memory/createMemoryServer';
 import {
@@ -19,10 +20,6 @@ async function createStudio(access) {
   return { server, admin, user };
 }
 
-async function tapButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('previews a report and shares its file', async () => {
   const { server, user } = await createStudio();
   const report = buildSampleReport({ documents: { workHours: [buildReportHoursEntry({})] } });
@@ -32,10 +29,10 @@ test('previews a report and shares its file', async () => {
   };
   const { services } = renderApp(server, user, { path: 'reports', commands });
 
-  await tapButton(/^Hours/);
-  await tapButton('Preview');
+  await pressButton(/^Hours/);
+  await pressButton('Preview');
   expect(await screen.findByText('Total time')).toBeOnTheScreen();
-  await tapButton('Export CSV');
+  await pressButton('Export CSV');
 
   await waitFor(() => expect(services.share.shareFile).toHaveBeenCalledWith(FILE));
 });
@@ -44,8 +41,8 @@ test('offers only the formats that the member may export', async () => {
   const { server, user } = await createStudio({ reportActions: ['export_csv'] });
   renderApp(server, user, { path: 'reports' });
 
-  await tapButton(/^Deliveries/);
-  await tapButton('Continue');
+  await pressButton(/^Deliveries/);
+  await pressButton('Continue');
 
   expect(await screen.findByRole('button', { name: 'Export CSV' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Export PDF' })).toBeNull();

@@ -1,6 +1,6 @@
 import { createMemoryFiles } from '../../support/memory/createMemoryFiles';
 
-export const TEST_PHOTO = {
+const TEST_PHOTO = {
   uri: 'file:///picker/photo.jpg',
   size: 1000,
   contentType: 'image/jpeg',
