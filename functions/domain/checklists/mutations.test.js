@@ -1,14 +1,10 @@
 import {
-  createProjectFixture,
   PROJECT_ID,
+  setUpProjectFixture,
 } from '../../../tests/support/memory/createProjectFixture.js';
 import { checklistLinesSchema } from './schemas.js';
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 function addItems(idPrefix, texts) {
   return fixture.applyMutation('createChecklistItems', { nodeId: PROJECT_ID, idPrefix, texts });

@@ -1,15 +1,11 @@
 import {
-  createProjectFixture,
   PROJECT_ID,
+  setUpProjectFixture,
 } from '../../../tests/support/memory/createProjectFixture.js';
 import { sortNodes } from './nodes.js';
 import { buildProgressTable } from './progressTable.js';
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 beforeEach(async () => {
   await fixture.addNode('episode', 'ep1', { number: 1 });

@@ -1,16 +1,12 @@
 import {
   buildNewNode,
-  createProjectFixture,
   PROJECT_ID,
+  setUpProjectFixture,
 } from '../../../tests/support/memory/createProjectFixture.js';
 import { buildNewNodes, newNodesFormSchema } from './nodeForm.js';
 import { sortNodes } from './nodes.js';
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 describe('createNodes', () => {
   test('starts a node with the departments and leads of the project', async () => {

@@ -1,5 +1,5 @@
 import { buildProjectPayload } from '../../../dev/studio/builders.js';
-import { createProjectFixture } from '../../../tests/support/memory/createProjectFixture.js';
+import { setUpProjectFixture } from '../../../tests/support/memory/createProjectFixture.js';
 import { SUGGESTED_DEPARTMENTS } from '../projects/departments.js';
 import { PROJECT_KINDS } from '../projects/schemas.js';
 import {
@@ -17,11 +17,7 @@ const TARGET = buildProjectPayload({
   deliveryDate: '2027-06-01',
 });
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 function createProject(structure, overrides) {
   return fixture.applyMutation('createProjectFromTemplate', { ...TARGET, structure, ...overrides });

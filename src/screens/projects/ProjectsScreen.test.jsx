@@ -1,31 +1,24 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import {
   buildNewNode,
-  createProjectFixture,
   PROJECT_ID,
+  setUpProjectFixture,
 } from '../../../tests/support/memory/createProjectFixture';
 
 const PROJECT_PATH = `projects/${PROJECT_ID}`;
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 function openPath(path, user = fixture.coordinator) {
   renderApp(fixture.server, user, { path });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('a kind without projects offers to clear the filters', async () => {
   openPath('projects');
 
   await pressControl('radio', 'TVC');
-  await pressControl('button', 'Clear filters');
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('Monsoon Tapes')).toBeOnTheScreen();
 });
@@ -67,10 +60,10 @@ test('a member can set only the percent of the department that they lead', async
 
 test('a department name that is typed and not added is saved too', async () => {
   openPath(PROJECT_PATH);
-  await pressControl('button', 'Edit departments');
+  await pressButton('Edit departments');
 
   fireEvent.changeText(screen.getByLabelText('Another department'), 'Foley');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(fixture.readProject().departments).toEqual(['Edit', 'Sound', 'Foley']),
@@ -81,8 +74,8 @@ test('a coordinator chooses the lead of a department', async () => {
   const { uid } = await fixture.addTeamMember({ displayName: 'Arun Rao' });
   openPath(PROJECT_PATH);
 
-  await pressControl('button', 'Edit options');
-  await pressControl('button', /Choose lead/);
+  await pressButton('Edit options');
+  await pressButton(/Choose lead/);
   await pressControl('radio', /Arun Rao/);
 
   await waitFor(() => expect(fixture.readProject().leadUids).toEqual([uid]));
@@ -94,7 +87,7 @@ test('an archived project loads its episodes and can be restored', async () => {
   openPath(PROJECT_PATH);
   await screen.findByLabelText(/^Open Pilot/);
 
-  await pressControl('button', 'Restore');
+  await pressButton('Restore');
 
   await waitFor(() => expect(fixture.readProject().status).toBe('planning'));
 });
@@ -112,9 +105,9 @@ test('a coordinator adds someone to the team', async () => {
   const { uid } = await fixture.server.addMember({ displayName: 'Arun Rao' });
   openPath(`${PROJECT_PATH}/team`);
 
-  await pressControl('button', 'Add people');
+  await pressButton('Add people');
   await pressControl('checkbox', /Arun Rao/);
-  await pressControl('button', 'Done');
+  await pressButton('Done');
 
   await waitFor(() => expect(fixture.readProject().memberIds).toContain(uid));
 });

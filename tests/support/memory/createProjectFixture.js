@@ -53,3 +53,12 @@ export async function createProjectFixture() {
     getProjectPercent: () => getProjectPercent(readProject(), listDocuments('nodes')),
   };
 }
+
+/** Returns an object that holds a new project fixture during each test of the calling file. */
+export function setUpProjectFixture() {
+  const fixture = {};
+  beforeEach(async () => {
+    Object.assign(fixture, await createProjectFixture());
+  });
+  return fixture;
+}
