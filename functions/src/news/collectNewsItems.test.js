@@ -51,10 +51,10 @@ test.each([
 test.each([
   ['failing', /503/],
   ['malformed', /format/i],
-  ['slow', /timeout/],
+  ['slow', /timeout/, { timeoutMs: 5000 }],
   ['oversized', /maxByteCount/],
-])('keeps the other items when a feed is %s', async (name, expectedMessage) => {
-  const { items, failures } = await collectFeeds([name, 'trade-slate'], { timeoutMs: 3000 });
+])('keeps the other items when a feed is %s', async (name, expectedMessage, limits) => {
+  const { items, failures } = await collectFeeds([name, 'trade-slate'], limits);
   expect(items).toHaveLength(PUBLISHERS['trade-slate'].stories.length);
   expect(failures).toEqual([{ source: name, message: expect.stringMatching(expectedMessage) }]);
 });
