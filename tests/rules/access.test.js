@@ -85,7 +85,7 @@ let rules;
 beforeAll(async () => {
   rules = await createRulesEnvironment('access');
 });
-afterAll(() => rules.cleanup());
+afterAll(() => rules.closeEnvironment());
 
 describe.each(CASES)('%s with %j', (path, fields, readers) => {
   const documentPath = `${path}/record`;

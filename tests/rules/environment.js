@@ -24,7 +24,7 @@ export const MEMBERS = {
   revoked: buildMember('admin', 'all'),
 };
 
-export const STRANGERS = ['signedOut', 'outsider', 'removed', 'revoked'];
+const STRANGERS = ['signedOut', 'outsider', 'removed', 'revoked'];
 export const CALLERS = [...new Set([...Object.keys(MEMBERS), ...STRANGERS])];
 
 function buildBaseDocuments() {
@@ -90,7 +90,12 @@ export async function createRulesEnvironment(name) {
 
   await environment.clearFirestore();
   await seedDocuments(buildBaseDocuments());
-  return { databases, seedDocuments, listAllowedCallers, cleanup: () => environment.cleanup() };
+  return {
+    databases,
+    seedDocuments,
+    listAllowedCallers,
+    closeEnvironment: () => environment.cleanup(),
+  };
 }
 
 /** Any error other than a denial is a fault of the test, and is thrown. */

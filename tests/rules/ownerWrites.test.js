@@ -149,7 +149,7 @@ describe.each(Object.entries(COLLECTIONS))(
         },
       });
     });
-    afterAll(() => rules.cleanup());
+    afterAll(() => rules.closeEnvironment());
 
     // The denied creations come first: two of the collections hold one document per user and project.
     test.each([
