@@ -1,8 +1,6 @@
-import { DAY_MS, getDateAt } from '../dates.js';
 import { Refusal } from '../Refusal.js';
-import { getOverlapFilters, hasOverlap, shiftInterval } from './intervals.js';
-
-const FREE_SLOT_SEARCH_MS = 14 * DAY_MS;
+import { findConflict, getOverlapFilters } from './intervals.js';
+import { FREE_SLOT_SEARCH_MS, suggestInterval } from './suggestInterval.js';
 
 /** The `busyIntervals` queries, one for the room and one for the person, that decide a booking. */
 export function listAvailabilityQueries({ resourceId, uid }, intervals) {
@@ -21,41 +19,6 @@ export function listAvailabilityQueries({ resourceId, uid }, intervals) {
 /** `subjectId` is a room's id or a member's uid. */
 export function getScheduleLockKey(subjectId) {
   return `schedule-${subjectId}`;
-}
-
-function findConflict(intervals, busyIntervals) {
-  for (const interval of intervals) {
-    const busyInterval = busyIntervals.find(candidate => hasOverlap(candidate, interval));
-    if (busyInterval) {
-      return { interval, busyInterval };
-    }
-  }
-  return null;
-}
-
-/** The first of `intervals` after the smallest delay that frees them all, or null if none does. */
-function findNextFreeInterval(intervals, busyIntervals) {
-  let delay = 0;
-  while (delay <= FREE_SLOT_SEARCH_MS) {
-    const offset = delay;
-    const shiftedIntervals = intervals.map(interval => shiftInterval(interval, offset));
-    const conflict = findConflict(shiftedIntervals, busyIntervals);
-    if (!conflict) {
-      return shiftedIntervals[0];
-    }
-    delay += conflict.busyInterval.end - conflict.interval.start;
-  }
-  return null;
-}
-
-/** A series keeps its weekdays, so its suggestion must start on the same date. */
-function suggestInterval(intervals, busyIntervals, utcOffsetMinutes) {
-  const suggestion = findNextFreeInterval(intervals, busyIntervals);
-  if (!suggestion || intervals.length === 1) {
-    return suggestion;
-  }
-  const getStartDate = ({ start }) => getDateAt(start, utcOffsetMinutes);
-  return getStartDate(suggestion) === getStartDate(intervals[0]) ? suggestion : null;
 }
 
 /**

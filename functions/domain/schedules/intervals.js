@@ -7,6 +7,17 @@ export function hasOverlap(left, right) {
   return left.start < right.end && right.start < left.end;
 }
 
+/** The first `{ interval, busyInterval }` pair that overlaps, or null. */
+export function findConflict(intervals, busyIntervals) {
+  for (const interval of intervals) {
+    const busyInterval = busyIntervals.find(candidate => hasOverlap(candidate, interval));
+    if (busyInterval) {
+      return { interval, busyInterval };
+    }
+  }
+  return null;
+}
+
 /** The filters whose result includes every booking or busy interval that overlaps the interval. */
 export function getOverlapFilters({ start, end }) {
   return [
