@@ -1,0 +1,14 @@
+import { createAccount } from '../../dev/studio/createStudio.js';
+import { signInClient } from '../support/client.js';
+
+test('refuses an account’s fourth new studio in a day', async () => {
+  const client = await signInClient(await createAccount());
+  for (const name of ['First Post', 'Second Post', 'Third Post']) {
+    await client.runCommand('createOrganization', { name });
+    await client.runCommand('leaveOrganization');
+  }
+
+  await expect(
+    client.runCommand('createOrganization', { name: 'Fourth Post' }),
+  ).rejects.toMatchObject({ code: 'rate_limited' });
+});
