@@ -39,7 +39,7 @@ async function createRestrictedMember() {
 
 export const scenes = [
   { name: 'day', path, readyText: 'Mix Room' },
-  { name: 'week', path, prepare: page => selectView(page, 'Week'), readyText: 'Mix Room' },
+  { name: 'week', path, prepare: page => selectView(page, 'Week'), readyText: 'Suite 1' },
   { name: 'lanes', path, prepare: page => selectView(page, 'Lanes'), readyText: 'VFX Bay' },
   {
     name: 'lane-sheet',
