@@ -1,22 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Field } from './Field';
-import { Input } from './TextField';
+import { TextField } from './TextField';
 
 function parseNumber(text) {
   return text.trim() === '' ? null : Number(text);
 }
 
 /** Its value is a number, null while empty, or NaN for other text, which the schema then refuses. */
-export const NumberField = ({
-  name,
-  label,
-  hint,
-  isOptional,
-  inputMode = 'numeric',
-  ...inputProps
-}) => {
-  const { field, fieldState } = useController({ name });
+export const NumberField = ({ name, inputMode = 'numeric', ...fieldProps }) => {
+  const { field } = useController({ name });
   const [typedText, setTypedText] = useState('');
   // The typed text stays while it means the form's value, so that "1." is not rewritten to "1".
   const text = Object.is(parseNumber(typedText), field.value)
@@ -29,16 +21,12 @@ export const NumberField = ({
   };
 
   return (
-    <Field label={label} hint={hint} isOptional={isOptional} error={fieldState.error}>
-      <Input
-        ref={field.ref}
-        label={label}
-        error={fieldState.error}
-        inputMode={inputMode}
-        value={text}
-        onChangeText={handleChangeText}
-        {...inputProps}
-      />
-    </Field>
+    <TextField
+      name={name}
+      inputMode={inputMode}
+      value={text}
+      onChangeText={handleChangeText}
+      {...fieldProps}
+    />
   );
 };

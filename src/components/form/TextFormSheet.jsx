@@ -26,7 +26,11 @@ export const TextFormSheet = ({
   });
   return (
     <FormSheet form={form} title={title} submitLabel={submitLabel} onClose={onClose}>
-      <TextField name={name} {...fieldProps} />
+      <TextField
+        name={name}
+        onSubmitEditing={fieldProps.multiline ? undefined : form.submit}
+        {...fieldProps}
+      />
     </FormSheet>
   );
 };

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -25,7 +25,7 @@ export const LockScreen = ({ onUnlocked }) => {
   }, [requestUnlock]);
 
   return (
-    <View className="flex-1 items-center justify-center gap-3 px-8">
+    <ScrollView contentContainerClassName="grow items-center justify-center gap-3 px-8 py-16">
       <Logo size={72} />
       <Text variant="title" role="heading" className="pt-3 text-center">
         Postreel is locked
@@ -48,6 +48,6 @@ export const LockScreen = ({ onUnlocked }) => {
           onPress={() => dispatch(revokeOwnSession())}
         />
       )}
-    </View>
+    </ScrollView>
   );
 };

@@ -6,6 +6,7 @@ import { getMediaKeyPrefix } from '@postreel/functions/domain/media/keys';
 import { displayNameSchema } from '@postreel/functions/domain/members/schemas';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { TextFormSheet } from '../../components/form/TextFormSheet';
 import { IconButton } from '../../components/IconButton';
 import { usePhotoPicker } from '../../components/media/usePhotoPicker';
 import { Pill } from '../../components/Pill';
@@ -16,7 +17,6 @@ import { selectMember } from '../../store/members/selectors';
 import { setProfilePhoto } from '../../store/members/setProfilePhoto';
 import { selectAccount } from '../../store/session/sessionSlice';
 import { runIdentityCommand } from '../../store/session/thunks';
-import { RenameSheet } from './RenameSheet';
 
 export const ProfileCard = () => {
   const dispatch = useDispatch();
@@ -66,11 +66,14 @@ export const ProfileCard = () => {
         <ActionSheet title="Edit profile" actions={actions} onClose={closeSheet} />
       )}
       {openSheet === 'name' && (
-        <RenameSheet
+        <TextFormSheet
           title="Your name"
-          name={member.displayName}
-          nameSchema={displayNameSchema}
-          onRename={displayName => dispatch(runIdentityCommand('setDisplayName', { displayName }))}
+          name="displayName"
+          label="Name"
+          autoCapitalize="words"
+          initialValue={member.displayName}
+          schema={displayNameSchema}
+          onSave={displayName => dispatch(runIdentityCommand('setDisplayName', { displayName }))}
           onClose={closeSheet}
         />
       )}

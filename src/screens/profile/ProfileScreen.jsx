@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { organizationNameSchema } from '@postreel/functions/domain/members/schemas';
+import { TextFormSheet } from '../../components/form/TextFormSheet';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -13,7 +14,6 @@ import { selectIsAdmin, selectOrganization } from '../../store/members/selectors
 import { runRecordCommand } from '../../store/session/thunks';
 import { MailDigestRow } from '../notifications/MailDigestRow';
 import { ProfileCard } from './ProfileCard';
-import { RenameSheet } from './RenameSheet';
 import { useAccountActions } from './useAccountActions';
 
 export const ProfileScreen = ({ navigation }) => {
@@ -84,11 +84,14 @@ export const ProfileScreen = ({ navigation }) => {
         >{`Postreel ${deviceInfo.getAppVersion()}`}</Text>
       </ScrollContent>
       {isRenaming && (
-        <RenameSheet
+        <TextFormSheet
           title="Studio name"
-          name={organizationName}
-          nameSchema={organizationNameSchema}
-          onRename={name => dispatch(runRecordCommand('renameOrganization', { name }))}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          initialValue={organizationName}
+          schema={organizationNameSchema}
+          onSave={name => dispatch(runRecordCommand('renameOrganization', { name }))}
           onClose={() => setIsRenaming(false)}
         />
       )}
