@@ -15,6 +15,7 @@ export const Placeholder = ({ status, ...emptyStateProps }) => {
     return (
       <EmptyState
         icon="cloud-off"
+        tone="warning"
         title="Not on this phone yet"
         message="Connect once to load this. After that it opens offline too."
       />
@@ -25,6 +26,7 @@ export const Placeholder = ({ status, ...emptyStateProps }) => {
     return (
       <EmptyState
         icon="error-outline"
+        tone="danger"
         title="Couldn’t load this"
         message="Postreel didn’t answer as expected."
         action={action}

@@ -45,7 +45,7 @@ export const ProjectCover = ({ project, size = 'small' }) => {
       <Text
         variant={size === 'small' ? 'label' : 'title'}
         color="white"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         numberOfLines={1}
         ellipsizeMode="clip"
       >

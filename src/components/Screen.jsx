@@ -75,7 +75,6 @@ export const TabScreen = ({ title, overline, actions, children }) => {
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.7}
-          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>

@@ -1,4 +1,5 @@
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../theme/fontScale';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -15,6 +16,7 @@ export const SearchInput = ({ label, value, onChangeText, ...props }) => (
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       maxLength={100}
       className="min-h-11 min-w-0 flex-1 text-[15px] text-text"
       {...props}

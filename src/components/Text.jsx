@@ -1,4 +1,5 @@
-import { Text as NativeText } from 'react-native';
+import { PixelRatio, Text as NativeText } from 'react-native';
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE } from '../theme/fontScale';
 
 const VARIANT_CLASSES = {
   display: 'font-serif text-[30px] leading-[40px]',
@@ -12,6 +13,9 @@ const VARIANT_CLASSES = {
   tag: 'text-[12px] font-semibold leading-[16px]',
   small: 'text-[12px] leading-[16px]',
 };
+
+// As in the platforms' own type scales, text that is already large grows less.
+const MAX_FONT_SCALES = { display: 1.3, title: 1.5, figure: 1.3 };
 
 const COLOR_CLASSES = {
   text: 'text-text',
@@ -28,10 +32,24 @@ const COLOR_CLASSES = {
   'on-danger': 'text-on-danger',
 };
 
+/** Large text gets twice the lines, so that truncation leaves about the same words. */
+function scaleLineCount(lineCount, maxFontScale) {
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  return fontScale >= LARGE_FONT_SCALE ? lineCount * 2 : lineCount;
+}
+
 /** `className` is for layout. Size, weight and colour come from `variant` and `color`. */
-export const Text = ({ variant = 'body', color = 'text', className = '', ...props }) => (
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+  numberOfLines,
+  ...props
+}) => (
   <NativeText
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={maxFontSizeMultiplier}
+    numberOfLines={numberOfLines && scaleLineCount(numberOfLines, maxFontSizeMultiplier)}
     className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
     {...props}
   />

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** On a narrow screen, decoration gives its width to the text. */
+/** On a screen that is narrow for its text size, decoration gives its width to the text. */
 export function useIsNarrowScreen() {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < MIN_REGULAR_WIDTH;
 }

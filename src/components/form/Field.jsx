@@ -20,7 +20,7 @@ export const Field = ({ label, hint, error, isOptional = false, children }) => {
       <Text variant="label">
         {label}
         {isOptional && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="font-normal">
             {'  Optional'}
           </Text>
         )}

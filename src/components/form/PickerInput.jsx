@@ -21,7 +21,7 @@ export const PickerInput = ({
       <Touchable
         label={`${label}: ${valueText || placeholder}`}
         onPress={onPress}
-        className="min-h-12 flex-1 flex-row items-center gap-2 pl-3.5 pr-2.5"
+        className="min-h-12 flex-1 flex-row items-center gap-2 py-2 pl-3.5 pr-2.5"
       >
         <Text color={valueText ? 'text' : 'muted'} numberOfLines={2} className="flex-1">
           {valueText || placeholder}

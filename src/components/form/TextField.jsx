@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/fontScale';
 import { useColors } from '../../theme/useColors';
 import { Field, getInputClass } from './Field';
 
@@ -7,6 +8,7 @@ export const Input = ({ label, error, multiline = false, className = '', ...prop
   <TextInput
     aria-label={label}
     placeholderTextColor={useColors().muted}
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     multiline={multiline}
     textAlignVertical={multiline ? 'top' : 'center'}
     className={`px-3.5 py-3 text-[16px] text-text ${getInputClass(error)} ${multiline ? 'min-h-28' : ''} ${className}`}

@@ -26,6 +26,14 @@ export function useProjectOptions() {
   );
 }
 
+/** A form's default `projectId`: the id of the member's only active project, or null. */
+export function useOnlyProjectId() {
+  return useSelector(state => {
+    const projects = selectActiveProjects(state);
+    return projects.length === 1 ? projects[0].id : null;
+  });
+}
+
 /** The studio's active members. */
 export function useMemberOptions() {
   const members = useSelector(selectActiveMembers);

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { INVITE_LIFETIME_DAYS } from '@postreel/functions/domain/members/schemas';
 import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -28,7 +29,8 @@ export const InvitesScreen = ({ route, navigation }) => {
     if (error) {
       return (
         <EmptyState
-          icon="cloud-off"
+          icon="error-outline"
+          tone="danger"
           title="Couldn’t load invites"
           message={error.message}
           action={{ label: 'Retry', onPress: loadInvites }}
@@ -42,7 +44,7 @@ export const InvitesScreen = ({ route, navigation }) => {
       <EmptyState
         icon="person-add"
         title="No open invites"
-        message="Each invite works once and lasts 7 days."
+        message={`Each invite works once and lasts ${INVITE_LIFETIME_DAYS} days.`}
         action={inviteAction}
       />
     );

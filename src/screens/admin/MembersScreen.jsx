@@ -52,7 +52,7 @@ export const MembersScreen = ({ navigation }) => {
             icon="person-search"
             title="No match"
             message={`Nobody’s name contains “${query}”.`}
-            action={{ label: 'Show everyone', variant: 'secondary', onPress: () => setQuery('') }}
+            action={{ label: 'Show everyone', onPress: () => setQuery('') }}
           />
         }
       />

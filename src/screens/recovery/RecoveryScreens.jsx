@@ -10,7 +10,11 @@ const RecoveryScreen = ({ onRetry, ...props }) => {
       style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       contentContainerClassName="grow"
     >
-      <EmptyState {...props} action={{ label: 'Try again', onPress: () => onRetry() }} />
+      <EmptyState
+        tone="danger"
+        {...props}
+        action={{ label: 'Try again', onPress: () => onRetry() }}
+      />
     </ScrollView>
   );
 };

@@ -15,7 +15,7 @@ export const KindShowcase = () => (
         className={`h-24 flex-1 items-center justify-center gap-2 rounded-card ${TONE_FILL_CLASSES[KIND_TONES[kind]]}`}
       >
         <Icon name={KIND_ICONS[kind]} size={30} color={`on-${KIND_TONES[kind]}`} />
-        <Text variant="tag" color={`on-${KIND_TONES[kind]}`} allowFontScaling={false}>
+        <Text variant="small" color={`on-${KIND_TONES[kind]}`} allowFontScaling={false}>
           {kind}
         </Text>
       </View>
