@@ -70,7 +70,11 @@ export const createDataAsset = {
 
 export const updateDataAsset = {
   schema: z.strictObject({ ...assetKeyShape, fields: dataAssetFieldsSchema.partial() }),
-  describe: ({ fields }) => ({ title: 'Edited drive', fields: describeFields(fields) }),
+  describe: ({ fields }) => ({
+    title: 'Edited drive',
+    fields: describeFields(fields),
+    editRouteName: 'DataAssetForm',
+  }),
   async getResult(context) {
     const asset = await loadDataAsset(context);
     const fields = { ...context.payload.fields };

@@ -38,6 +38,7 @@ export const checkOutDataAsset = {
       Docket: fields.docketNumber,
       'Due back': fields.dueBackDate,
     },
+    editRouteName: 'DataAssetCheckOut',
   }),
   async getResult(context) {
     const { payload, reader, occurredAt } = context;

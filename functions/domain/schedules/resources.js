@@ -38,6 +38,7 @@ export const createResource = {
   describe: ({ name, description }) => ({
     title: 'New room',
     fields: { Name: name, Description: description },
+    editRouteName: 'Resources',
   }),
   async getResult({ payload: { resourceId, name, description }, member, reader }) {
     assertScheduler(member);

@@ -11,6 +11,7 @@ export const createSupportTicket = {
   describe: ({ subject, body }) => ({
     title: 'Support request',
     fields: { Subject: subject, Message: body },
+    editRouteName: 'TicketForm',
   }),
   getMediaKeys: ({ screenshotKey }) => (screenshotKey ? [screenshotKey] : []),
   async getResult({ payload: { ticketId, ...fields }, member }) {

@@ -21,7 +21,11 @@ async function loadOwnEntry({ payload, member, reader }) {
 
 export const createLogEntry = {
   schema: z.strictObject({ ...entryKeyShape, ...logEntryFieldsSchema.shape }),
-  describe: ({ text, date }) => ({ title: 'New log entry', fields: { Entry: text, Date: date } }),
+  describe: ({ text, date }) => ({
+    title: 'New log entry',
+    fields: { Entry: text, Date: date },
+    editRouteName: 'LogEntryForm',
+  }),
   async getResult(context) {
     const { entryId, projectId, text, date } = context.payload;
     assertSection(context.member, 'team_log');

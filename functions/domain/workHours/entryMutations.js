@@ -80,7 +80,11 @@ export const createHours = {
 
 export const updateHours = {
   schema: updateSchema,
-  describe: ({ fields }) => ({ title: 'Edited hours', fields: describeFields(fields) }),
+  describe: ({ fields }) => ({
+    title: 'Edited hours',
+    fields: describeFields(fields),
+    editRouteName: 'HoursForm',
+  }),
   async getResult(context) {
     const entry = await loadEditableEntry(context);
     const fields = await getUpdatedFields(context, entry);
@@ -101,6 +105,7 @@ export const moveHours = {
   describe: ({ fields }) => ({
     title: 'Moved hours to another project',
     fields: describeFields(fields),
+    editRouteName: 'HoursForm',
   }),
   async getResult(context) {
     const { target } = context.payload;

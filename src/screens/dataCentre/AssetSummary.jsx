@@ -1,18 +1,16 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatSize, joinParts } from '@postreel/functions/domain/format';
+import { formatSize } from '@postreel/functions/domain/format';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { getProjectColor } from '../../components/ProjectCover';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
-import { selectProject } from '../../store/projects/selectors';
 import { getAssetState } from './assetState';
 
 export const AssetSummary = ({ asset }) => {
   const today = useSelector(selectToday);
-  const project = useSelector(state => selectProject(state, asset.projectId));
   return (
     <View className="flex-row gap-3.5 pb-1">
       <View
@@ -30,7 +28,7 @@ export const AssetSummary = ({ asset }) => {
           <SyncMark documentId={asset.id} />
         </View>
         <Text variant="caption" color="muted">
-          {joinParts(formatSize(asset.sizeGb), project?.name)}
+          {formatSize(asset.sizeGb)}
         </Text>
         <View className="flex-row items-center gap-1">
           <Icon name="place" size={14} color="muted" />

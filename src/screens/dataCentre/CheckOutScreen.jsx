@@ -9,6 +9,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useMemberOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectDataAsset } from '../../store/dataCentre/selectors';
@@ -42,7 +43,8 @@ const HolderFields = () => {
 
 export const CheckOutScreen = ({ navigation, route: { params } }) => {
   const dispatch = useDispatch();
-  const { projectId, assetId } = params;
+  const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
+  const { projectId, assetId } = payload ?? params;
   const label = useSelector(state => selectDataAsset(state, projectId, assetId)?.label ?? 'drive');
   const form = useValidatedForm({
     schema: checkOutFieldsSchema,
@@ -53,11 +55,13 @@ export const CheckOutScreen = ({ navigation, route: { params } }) => {
       vendorPhone: '',
       docketNumber: '',
       dueBackDate: addDays(useSelector(selectToday), DEFAULT_CHECK_OUT_DAY_COUNT),
+      ...payload?.fields,
     },
     onSubmit: async fields => {
       await dispatch(
         submitMutation('checkOutDataAsset', { projectId, assetId, custodyId: createId(), fields }),
       );
+      await discardRefusedEntry();
       navigation.goBack();
     },
   });

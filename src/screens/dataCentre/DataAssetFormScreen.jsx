@@ -8,7 +8,7 @@ import { DATA_ASSET_STATUS_LABELS } from '@postreel/functions/domain/labels';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NumberField } from '../../components/form/NumberField';
-import { getLabelOptions } from '../../components/form/options';
+import { getLabelOptions, useOnlyProjectId } from '../../components/form/options';
 import { ProjectField } from '../../components/form/ProjectField';
 import { TextField } from '../../components/form/TextField';
 import { useRefusedEntry } from '../../components/form/useRefusedEntry';
@@ -30,36 +30,39 @@ const SizeField = () => {
 export const DataAssetFormScreen = ({ navigation, route: { params = {} } }) => {
   const dispatch = useDispatch();
   const store = useStore();
-  const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
-  const [assetId] = useState(() => params.assetId ?? createId());
+  const onlyProjectId = useOnlyProjectId();
+  const { refusedEntry, payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
+  const assetKey = refusedEntry?.name === 'updateDataAsset' ? payload : params;
+  const [assetId] = useState(() => assetKey.assetId ?? createId());
   // Read once, so that the input stays if the drive is deleted while the form is open.
-  const [asset] = useState(() => selectDataAsset(store.getState(), params.projectId, assetId));
+  const [asset] = useState(() => selectDataAsset(store.getState(), assetKey.projectId, assetId));
   // A label is checked against the stored register.
   useDataAssetsStatus();
 
   const {
-    projectId = null,
+    projectId,
     label = '',
     sizeGb = null,
     location = '',
     status = 'active',
-  } = asset ?? payload ?? params;
+  } = asset ? { ...asset, ...payload?.fields } : (payload ?? params);
   const form = useValidatedForm({
     schema: dataAssetFormSchema,
-    defaultValues: { projectId, label, sizeGb, location, status },
-    onSubmit: async (values, fields) => {
+    defaultValues: { projectId: projectId ?? onlyProjectId, label, sizeGb, location, status },
+    onSubmit: async (values, changedFields) => {
+      const fields = { ...payload?.fields, ...changedFields };
       if (!asset) {
         await dispatch(submitMutation('createDataAsset', { ...values, assetId }));
-        await discardRefusedEntry();
         showToast(`Added ${values.label}`);
       } else if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateDataAsset', { projectId, assetId, fields }));
       }
+      await discardRefusedEntry();
       navigation.goBack();
     },
   });
 
-  if (params.assetId && !asset) {
+  if (assetKey.assetId && !asset) {
     return <UnavailableScreen />;
   }
   return (

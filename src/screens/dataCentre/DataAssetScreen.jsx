@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
+import { ProjectLinkRow } from '../../components/ProjectLinkRow';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useConfirm } from '../../components/sheets/SheetProvider';
@@ -54,6 +56,9 @@ export const DataAssetScreen = ({ navigation, route: { params } }) => {
     <View className="gap-3">
       <AssetSummary asset={asset} />
       <CustodySection asset={asset} />
+      <RowGroup>
+        <ProjectLinkRow projectId={projectId} />
+      </RowGroup>
       <SectionHeader title="Custody history" />
     </View>
   );

@@ -15,7 +15,6 @@ import { SearchInput } from '../../components/SearchInput';
 import { ActionSheet } from '../../components/sheets/ActionSheet';
 import { selectDataAssets, selectFilteredAssets } from '../../store/dataCentre/selectors';
 import { useDataAssetsStatus } from '../../store/dataCentre/subscriptions';
-import { selectCanCoordinate } from '../../store/members/selectors';
 import { AssetCard } from './AssetCard';
 import { StorageSummary } from './StorageSummary';
 
@@ -29,7 +28,6 @@ const NO_FILTER = { projectId: null, view: 'all', query: '' };
 
 export const DataCentreScreen = ({ navigation, route: { params } }) => {
   const status = useDataAssetsStatus();
-  const canCoordinate = useSelector(selectCanCoordinate);
   const [filter, setFilter] = useState({ ...NO_FILTER, projectId: params?.projectId ?? null });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const deferredFilter = useDeferredValue(filter);
@@ -83,9 +81,7 @@ export const DataCentreScreen = ({ navigation, route: { params } }) => {
     <Screen
       title="Data Centre"
       actions={
-        canCoordinate && (
-          <IconButton icon="more-vert" label="More actions" onPress={() => setIsMenuOpen(true)} />
-        )
+        <IconButton icon="more-vert" label="More actions" onPress={() => setIsMenuOpen(true)} />
       }
     >
       {hasAssets && (

@@ -6,14 +6,14 @@ import { formatInterval } from '@postreel/functions/domain/schedules/describeBoo
 import { FormScreen } from '../../components/form/FormScreen';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { Notice } from '../../components/Notice';
-import { showError, showToast } from '../../components/toasts';
+import { showToast } from '../../components/toasts';
 import {
   bookingValuesSchema,
   getBookingFields,
   getChangedBookingFields,
   getIntervalValues,
 } from '../../store/schedules/bookingValues';
-import { discardEntry, submitMutation } from '../../store/sync/thunks';
+import { submitMutation } from '../../store/sync/thunks';
 import { ConflictSheet } from './ConflictSheet';
 import { RepeatFields } from './RepeatFields';
 import { SubjectFields } from './SubjectFields';
@@ -24,8 +24,8 @@ function getRefusalMessage({ message, details }) {
   return details?.busyInterval ? `${message}: ${formatInterval(details.busyInterval)}` : message;
 }
 
-/** Edits `booking`, or creates one if it is null. Saving replaces `refusedEntry`, if there is one. */
-export const BookingForm = ({ booking, refusedEntry, defaultValues }) => {
+/** Edits `booking`, or creates one if it is null. `refusal` is that of an earlier attempt. */
+export const BookingForm = ({ booking, refusal, defaultValues, onSaved }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [newBookingId] = useState(createId);
@@ -59,9 +59,7 @@ export const BookingForm = ({ booking, refusedEntry, defaultValues }) => {
         setConflict(error);
         return;
       }
-      if (refusedEntry) {
-        dispatch(discardEntry(refusedEntry.id)).catch(showError);
-      }
+      await onSaved();
       navigation.goBack();
       showToast('Booking saved');
     },
@@ -82,13 +80,7 @@ export const BookingForm = ({ booking, refusedEntry, defaultValues }) => {
       title={booking ? 'Edit booking' : 'New booking'}
       submitLabel={booking ? 'Save booking' : 'Book'}
     >
-      {refusedEntry && (
-        <Notice
-          tone="warning"
-          icon="event-busy"
-          message={getRefusalMessage(refusedEntry.refusal)}
-        />
-      )}
+      {refusal && <Notice tone="warning" icon="event-busy" message={getRefusalMessage(refusal)} />}
       {booking?.seriesId && (
         <Notice icon="repeat" message="This booking repeats. Changes apply to this one only." />
       )}

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { HOUR_MS } from '@postreel/functions/domain/dates';
 import { NO_PROJECT } from '@postreel/functions/domain/permissions';
+import { useOnlyProjectId } from '../../components/form/options';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { getLocalDate, selectNow } from '../../store/clock/clockSlice';
 import { getBookingValues } from '../../store/schedules/bookingValues';
 import { getLocalInstant } from '../../store/schedules/localTime';
 import { useBooking } from '../../store/schedules/useBooking';
-import { selectRefusedEntries } from '../../store/sync/outboxSlice';
 import { formatTime } from '../../utils/formatInstant';
 import { BookingForm } from './BookingForm';
 
@@ -20,7 +20,7 @@ function getDefaultInterval(now, date = getLocalDate(now)) {
   return { start, end: start + 2 * HOUR_MS };
 }
 
-function getInitialBooking({ booking, refusedEntry, params, now }) {
+function getInitialBooking({ booking, refusedEntry, params, now, onlyProjectId }) {
   if (booking) {
     const { interval = booking, ...fields } = refusedEntry?.payload.fields ?? {};
     return { ...booking, ...fields, intervals: [interval] };
@@ -28,7 +28,7 @@ function getInitialBooking({ booking, refusedEntry, params, now }) {
   return (
     refusedEntry?.payload ?? {
       kind: 'session',
-      projectId: params.projectId ?? NO_PROJECT,
+      projectId: params.projectId ?? onlyProjectId ?? NO_PROJECT,
       title: '',
       resourceId: null,
       uid: null,
@@ -41,11 +41,8 @@ function getInitialBooking({ booking, refusedEntry, params, now }) {
 /** Takes `{ projectId, bookingId }`, `{ refusedEntryId }`, or `{ projectId?, date?, initialValues? }`. */
 export const BookingFormScreen = ({ route: { params = {} } }) => {
   const now = useSelector(selectNow);
-  const refusedEntries = useSelector(selectRefusedEntries);
-  // Saving discards the entry while this screen is still mounted.
-  const [refusedEntry] = useState(() =>
-    refusedEntries.find(entry => entry.id === params.refusedEntryId),
-  );
+  const onlyProjectId = useOnlyProjectId();
+  const { refusedEntry, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
   const { projectId, bookingId } =
     refusedEntry?.name === 'updateBooking' ? refusedEntry.payload : params;
   const { booking, status } = useBooking(projectId, bookingId);
@@ -56,8 +53,11 @@ export const BookingFormScreen = ({ route: { params = {} } }) => {
   return (
     <BookingForm
       booking={booking}
-      refusedEntry={refusedEntry}
-      defaultValues={getBookingValues(getInitialBooking({ booking, refusedEntry, params, now }))}
+      refusal={refusedEntry?.refusal}
+      defaultValues={getBookingValues(
+        getInitialBooking({ booking, refusedEntry, params, now, onlyProjectId }),
+      )}
+      onSaved={discardRefusedEntry}
     />
   );
 };

@@ -15,14 +15,14 @@ const CANCEL_QUESTION = {
 
 export const CancelBookingButton = ({ booking, onConfirm }) => {
   const confirm = useConfirm();
-  const mutate = useMutation();
+  const applyEdit = useMutation();
   const [isChoosingScope, setIsChoosingScope] = useState(false);
 
   const cancelBooking = async includesLaterRepeats => {
     const payload = { projectId: booking.projectId, bookingId: booking.id, includesLaterRepeats };
     // The screen closes first, or it would report its own booking as unavailable.
     onConfirm();
-    if (await mutate('cancelBooking', payload)) {
+    if (await applyEdit('cancelBooking', payload)) {
       showToast(includesLaterRepeats ? 'Bookings cancelled' : 'Booking cancelled');
     }
   };

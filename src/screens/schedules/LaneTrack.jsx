@@ -47,15 +47,15 @@ export const LaneTrack = ({ bookings, bounds }) => {
       {listRulerInstants(bounds).map((instant, index) => (
         <View key={instant} className={`flex-1 border-border ${index > 0 ? 'border-l' : ''}`} />
       ))}
-      {bookings.map(booking => (
-        <LaneBlock key={booking.id} booking={booking} bounds={bounds} />
-      ))}
       {now >= bounds.start && now < bounds.end && (
         <View
           className="absolute inset-y-0 w-0.5 bg-primary"
           style={{ left: `${getPercent(now, bounds)}%` }}
         />
       )}
+      {bookings.map(booking => (
+        <LaneBlock key={booking.id} booking={booking} bounds={bounds} />
+      ))}
     </View>
   );
 };

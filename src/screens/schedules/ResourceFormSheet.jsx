@@ -4,19 +4,23 @@ import { createId } from '@postreel/functions/domain/ids';
 import { resourceFieldsSchema } from '@postreel/functions/domain/schedules/schemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { submitMutation } from '../../store/sync/thunks';
 
 /** Edits `resource`, or adds a room without one. */
-export const ResourceFormSheet = ({ resource, onClose }) => {
+export const ResourceFormSheet = ({ resource, refusedEntryId, onClose }) => {
   const dispatch = useDispatch();
   const [resourceId] = useState(() => resource?.id ?? createId());
+  const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
+  const { name = '', description = '' } = resource ?? payload ?? {};
   const form = useValidatedForm({
     schema: resourceFieldsSchema,
-    defaultValues: { name: resource?.name ?? '', description: resource?.description ?? '' },
+    defaultValues: { name, description },
     onSubmit: async (values, fields) => {
       if (!resource) {
         await dispatch(submitMutation('createResource', { resourceId, ...values }));
+        await discardRefusedEntry();
       } else if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateResource', { resourceId, fields }));
       }

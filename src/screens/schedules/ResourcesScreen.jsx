@@ -21,13 +21,18 @@ import { useSubscription } from '../../store/sync/useSubscription';
 import { ResourceCard } from './ResourceCard';
 import { ResourceFormSheet } from './ResourceFormSheet';
 
-export const ResourcesScreen = () => {
+/** With the `isCreating` or `refusedEntryId` param it opens on the form for a new room. */
+export const ResourcesScreen = ({ route: { params = {} } }) => {
   const confirm = useConfirm();
-  const mutate = useMutation();
+  const applyEdit = useMutation();
   const today = useSelector(selectToday);
   const resources = useSelector(selectResources);
   const canCoordinate = useSelector(selectCanCoordinate);
-  const [{ sheetName, resource }, setSelection] = useState({});
+  const [{ sheetName, resource, refusedEntryId }, setSelection] = useState(() =>
+    canCoordinate && (params.isCreating || params.refusedEntryId)
+      ? { sheetName: 'form', refusedEntryId: params.refusedEntryId }
+      : {},
+  );
   const status = useSubscription(RESOURCES_REQUEST);
   // The selected room's upcoming bookings decide whether it can be removed.
   useSubscription(
@@ -48,7 +53,7 @@ export const ResourcesScreen = () => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await mutate('deleteResource', { resourceId: resource.id });
+      await applyEdit('deleteResource', { resourceId: resource.id });
     }
   };
 
@@ -78,7 +83,13 @@ export const ResourcesScreen = () => {
       {sheetName === 'actions' && (
         <ActionSheet title={resource.name} actions={roomActions} onClose={closeSheet} />
       )}
-      {sheetName === 'form' && <ResourceFormSheet resource={resource} onClose={closeSheet} />}
+      {sheetName === 'form' && (
+        <ResourceFormSheet
+          resource={resource}
+          refusedEntryId={refusedEntryId}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 };

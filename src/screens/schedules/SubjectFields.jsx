@@ -53,7 +53,10 @@ export const SubjectFields = ({ isNew }) => {
         <Notice
           icon="meeting-room"
           message="Your studio has no rooms yet."
-          action={{ label: 'Add rooms', onPress: () => navigation.navigate('Resources') }}
+          action={{
+            label: 'Add rooms',
+            onPress: () => navigation.navigate('Resources', { isCreating: true }),
+          }}
         />
       )}
       <FieldRow>

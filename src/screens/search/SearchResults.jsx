@@ -33,7 +33,7 @@ export const SearchResults = memo(({ query, onClear }) => {
         icon="search-off"
         title="No matches"
         message={`Nothing in your projects, episodes, tasks or actions matches “${query}”.`}
-        action={{ label: 'Start over', variant: 'secondary', onPress: onClear }}
+        action={{ label: 'Start over', onPress: onClear }}
       />
     ) : (
       <Skeleton />

@@ -30,7 +30,12 @@ export const ScreenshotField = ({ name }) => {
       {field.value ? (
         <View className="flex-row items-center gap-4">
           <ScreenshotThumbnail mediaKey={field.value} />
-          <Button variant="link" label="Remove screenshot" onPress={removeScreenshot} />
+          <Button
+            variant="link"
+            className="shrink"
+            label="Remove screenshot"
+            onPress={removeScreenshot}
+          />
         </View>
       ) : (
         <Button

@@ -30,14 +30,14 @@ function isLongText(text) {
 export const TicketCard = ({ ticket }) => {
   const { id, subject, body, screenshotKey, status, createdAt } = ticket;
   const confirm = useConfirm();
-  const submit = useMutation();
+  const applyEdit = useMutation();
   const today = useSelector(selectToday);
   const [isCollapsed, setIsCollapsed] = useState(isLongText(body));
   const isOpen = status === 'open';
 
   const closeTicket = async () => {
     if (await confirm(CLOSE_QUESTION)) {
-      await submit('closeSupportTicket', { ticketId: id });
+      await applyEdit('closeSupportTicket', { ticketId: id });
     }
   };
 
@@ -60,7 +60,7 @@ export const TicketCard = ({ ticket }) => {
       </Text>
       {screenshotKey && <ScreenshotThumbnail mediaKey={screenshotKey} />}
       {(isOpen || isCollapsed) && (
-        <View className="-my-2 flex-row gap-5">
+        <View className="-my-2 flex-row flex-wrap gap-x-5">
           {isCollapsed && (
             <Button variant="link" label="Show all" onPress={() => setIsCollapsed(false)} />
           )}

@@ -27,13 +27,11 @@ const DISCARD_QUESTION = {
 };
 
 const EnteredValue = ({ label, value }) => (
-  <View className="flex-row gap-3">
-    <Text variant="caption" color="muted" className="w-24">
+  <View>
+    <Text variant="small" color="muted">
       {label}
     </Text>
-    <Text variant="caption" selectable className="flex-1">
-      {dateSchema.safeParse(value).success ? formatDate(value) : value}
-    </Text>
+    <Text selectable>{dateSchema.safeParse(value).success ? formatDate(value) : value}</Text>
   </View>
 );
 
@@ -79,7 +77,7 @@ export const OutboxEntryCard = ({ entry }) => {
             icon="error-outline"
             message={entry.refusal?.message ?? TIMEOUT_MESSAGE}
           />
-          <View className="-mb-2 flex-row gap-5">
+          <View className="-mb-2 flex-row flex-wrap gap-x-5">
             <Button
               variant="link"
               label="Retry"

@@ -29,6 +29,7 @@ export const UnsavedChangesScreen = () => {
         placeholder={
           <EmptyState
             icon="cloud-done"
+            tone="success"
             title="Everything is saved"
             message="All your changes have reached your studio."
           />

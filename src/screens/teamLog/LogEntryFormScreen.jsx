@@ -9,6 +9,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useProjectOptions } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { showToast } from '../../components/toasts';
 import { selectToday } from '../../store/clock/clockSlice';
@@ -17,32 +18,34 @@ import { submitMutation } from '../../store/sync/thunks';
 
 const FORM_SCHEMA = logEntryFieldsSchema.extend({ projectId: idSchema });
 
-/** Takes `{ projectId?, entryId? }`. A saved entry keeps its project. */
+/** Takes `{ projectId?, entryId? }` or `{ refusedEntryId }`. A saved entry keeps its project. */
 export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const projectOptions = useProjectOptions();
+  const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
   const isNew = !params.entryId;
   const [entryId] = useState(() => params.entryId ?? createId());
   const entry = useSelector(state =>
     selectDocument(state, 'logEntries', entryId, params.projectId),
   );
+  const { projectId, text = '', date = today } = entry ?? payload ?? params;
   // The log can be filtered by an archived project, which takes no new entry.
-  const isProjectOffered = projectOptions.some(option => option.value === params.projectId);
+  const isProjectOffered = projectOptions.some(option => option.value === projectId);
   const form = useValidatedForm({
     schema: FORM_SCHEMA,
     defaultValues: {
-      text: entry?.text ?? '',
-      date: entry?.date ?? today,
-      projectId: isNew && !isProjectOffered ? NO_PROJECT : params.projectId,
+      text,
+      date,
+      projectId: isNew && !isProjectOffered ? NO_PROJECT : projectId,
     },
     onSubmit: async (values, fields) => {
       if (isNew) {
         await dispatch(submitMutation('createLogEntry', { entryId, ...values }));
+        await discardRefusedEntry();
         showToast('Added to the Team Log');
       } else if (Object.keys(fields).length > 0) {
-        const payload = { projectId: values.projectId, entryId, fields };
-        await dispatch(submitMutation('updateLogEntry', payload));
+        await dispatch(submitMutation('updateLogEntry', { projectId, entryId, fields }));
       }
       navigation.goBack();
     },

@@ -19,7 +19,7 @@ import { selectHoursOwnerName } from '../../store/workHours/selectors';
 import { HoursFields } from './HoursFields';
 import { getReviewMessage } from './ReviewNotice';
 
-const EntryForm = ({ entry }) => {
+const EntryForm = ({ entry, refusedValues, onSaved }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -27,8 +27,8 @@ const EntryForm = ({ entry }) => {
   const today = useSelector(selectToday);
   const isOwn = useSelector(selectUid) === entry.uid;
   const ownerName = useSelector(state => selectHoursOwnerName(state, entry.uid));
-  const { uid, projectId, date, minutes, note } = entry;
-  const entryKey = { projectId, entryId: entry.id };
+  const { uid, projectId, date, minutes, note } = { ...entry, ...refusedValues };
+  const entryKey = { projectId: entry.projectId, entryId: entry.id };
 
   const form = useValidatedForm({
     schema: hoursFormSchema,
@@ -44,6 +44,7 @@ const EntryForm = ({ entry }) => {
       } else if (entry.needsReview || Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateHours', { ...entryKey, fields }));
       }
+      await onSaved();
       navigation.goBack();
     },
   });
@@ -51,7 +52,7 @@ const EntryForm = ({ entry }) => {
   const handleDelete = async () => {
     const isConfirmed = await confirm({
       title: 'Delete this entry?',
-      message: `${formatMinutes(minutes)} on ${formatDate(date, today)} will be removed from the totals.`,
+      message: `${formatMinutes(entry.minutes)} on ${formatDate(entry.date, today)} will be removed from the totals.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -82,9 +83,15 @@ const EntryForm = ({ entry }) => {
   );
 };
 
-export const EditHoursForm = ({ projectId, entryId }) => {
+/** `fields` and `target` are those of a refused `updateHours` or `moveHours` to start from. */
+export const EditHoursForm = ({ projectId, entryId, fields, target, onSaved }) => {
   const store = useStore();
   // Read once, so that the input stays if the entry is changed or deleted while the form is open.
   const [entry] = useState(() => selectDocument(store.getState(), 'workHours', entryId, projectId));
-  return entry ? <EntryForm entry={entry} /> : <UnavailableScreen />;
+  const refusedValues = { ...fields, projectId: target?.projectId ?? projectId };
+  return entry ? (
+    <EntryForm entry={entry} refusedValues={refusedValues} onSaved={onSaved} />
+  ) : (
+    <UnavailableScreen />
+  );
 };

@@ -5,7 +5,6 @@ import { formatMinutes } from '@postreel/functions/domain/format';
 import { createId } from '@postreel/functions/domain/ids';
 import { hoursFormSchema } from '@postreel/functions/domain/workHours/schemas';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useRefusedEntry } from '../../components/form/useRefusedEntry';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { showToast } from '../../components/toasts';
 import { selectToday } from '../../store/clock/clockSlice';
@@ -15,22 +14,21 @@ import { selectDefaultProjectId } from '../../store/workHours/selectors';
 import { useOwnHoursStatus } from '../../store/workHours/subscriptions';
 import { HoursFields } from './HoursFields';
 
-export const NewHoursForm = ({ refusedEntryId, ...params }) => {
+export const NewHoursForm = ({ initialValues, canChoosePerson, onSaved }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const ownUid = useSelector(selectUid);
   const defaultProjectId = useSelector(selectDefaultProjectId);
-  const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
   const [entryId] = useState(createId);
   // The day's cap is checked against the user's stored entries.
   useOwnHoursStatus();
 
-  const { uid, projectId, date, minutes, note } = payload ?? params;
+  const { uid = ownUid, projectId, date, minutes, note } = initialValues;
   const form = useValidatedForm({
     schema: hoursFormSchema,
     defaultValues: {
-      uid: uid ?? ownUid,
+      uid,
       projectId: projectId ?? defaultProjectId,
       date: date ?? today,
       minutes: minutes ? formatMinutes(minutes) : '',
@@ -38,7 +36,7 @@ export const NewHoursForm = ({ refusedEntryId, ...params }) => {
     },
     onSubmit: async values => {
       await dispatch(submitMutation('createHours', { ...values, entryId }));
-      await discardRefusedEntry();
+      await onSaved();
       showToast(`Logged ${formatMinutes(values.minutes)}`);
       navigation.goBack();
     },
@@ -46,7 +44,7 @@ export const NewHoursForm = ({ refusedEntryId, ...params }) => {
 
   return (
     <FormScreen form={form} title="Log hours" submitLabel="Save">
-      <HoursFields hasPersonField={Boolean(params.uid) || (uid ?? ownUid) !== ownUid} />
+      <HoursFields hasPersonField={canChoosePerson || uid !== ownUid} />
     </FormScreen>
   );
 };

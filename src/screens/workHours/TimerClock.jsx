@@ -33,12 +33,7 @@ export const TimerClock = ({ startedAt }) => {
   }, [store, startedAt, isFocused]);
 
   return (
-    <Text
-      variant="figure"
-      color={startedAt ? 'text' : 'muted'}
-      maxFontSizeMultiplier={1.3}
-      style={styles.digits}
-    >
+    <Text variant="figure" color={startedAt ? 'text' : 'muted'} style={styles.digits}>
       {formatElapsedTime(startedAt ? now - startedAt : 0)}
     </Text>
   );

@@ -20,7 +20,8 @@ import { TimerCard } from './TimerCard';
 import { useTimerActions } from './useTimerActions';
 import { WeekCard } from './WeekCard';
 
-export const WorkHoursScreen = ({ navigation }) => {
+/** With the `isCreating` param it opens on the sheet that starts a timer, unless one is running. */
+export const WorkHoursScreen = ({ navigation, route: { params } }) => {
   const status = useOwnHoursStatus();
   const today = useSelector(selectToday);
   const canCoordinate = useSelector(selectCanCoordinate);
@@ -28,7 +29,7 @@ export const WorkHoursScreen = ({ navigation }) => {
   const timer = useSelector(selectRunningTimer);
   const { restartTimer } = useTimerActions();
   const [weekStart, setWeekStart] = useState(null);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [openSheet, setOpenSheet] = useState(params?.isCreating && !timer ? 'start' : null);
   const week = useMemo(() => getWeekRange(weekStart ?? today), [weekStart, today]);
   const weekEntries = useMemo(() => filterEntriesByRange(entries, week), [entries, week]);
 

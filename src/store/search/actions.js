@@ -33,6 +33,7 @@ const ACTIONS = [
     keywords: 'work hours',
     icon: 'timer',
     routeName: 'WorkHours',
+    params: { isCreating: true },
     isPermitted: member => hasSection(member, 'work_hours'),
   },
   {
@@ -85,14 +86,14 @@ const ACTIONS = [
     title: 'New note',
     icon: 'sticky-note-2',
     routeName: 'Project',
-    params: { tab: 'Notes' },
+    params: { tab: 'Notes', isCreating: true },
     needsProject: true,
   },
   {
     title: 'New checklist item',
     icon: 'checklist',
     routeName: 'Project',
-    params: { tab: 'Checklists' },
+    params: { tab: 'Checklists', isCreating: true },
     needsProject: true,
     isPermitted: canCoordinate,
   },
@@ -116,6 +117,7 @@ const ACTIONS = [
     keywords: 'suite resource schedule',
     icon: 'meeting-room',
     routeName: 'Resources',
+    params: { isCreating: true },
     isPermitted: canSchedule,
   },
   {
