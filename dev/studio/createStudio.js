@@ -9,10 +9,10 @@ import {
   readDocument,
 } from '../../functions/src/documents.js';
 import { applyMutation } from '../../functions/src/mutations/applyMutation.js';
-import { runOrganizationTransaction } from '../../functions/src/mutations/runOrganizationTransaction.js';
 import { writeChanges } from '../../functions/src/mutations/writeChanges.js';
 import { addMember, insertOrganization } from '../../functions/src/organizations/membership.js';
 import { ensureAccount } from '../../functions/src/signIn/sessions.js';
+import { runStudioTransaction } from './runStudioTransaction.js';
 
 const INDIA_UTC_OFFSET_MINUTES = 330;
 
@@ -35,7 +35,7 @@ function createUser(orgId, account) {
   /** Runs the server's code for one mutation. Returns the written documents, or throws the Refusal. */
   async function applyUserMutation(name, payload, overrides) {
     const request = buildMutationRequest(name, payload, overrides);
-    const result = await runOrganizationTransaction(orgId, source =>
+    const result = await runStudioTransaction(orgId, source =>
       applyMutation(source, account.uid, request),
     );
     if (result.status === 'refused') {
@@ -55,7 +55,7 @@ export async function createStudio({ name = 'Lantern Post', admin: adminDetails 
   async function addStudioMember({ displayName, email, role = 'member', ...accessOverrides } = {}) {
     const account = await createAccount({ displayName, email });
     const access = { ...getDefaultAccess(role), ...accessOverrides };
-    await runOrganizationTransaction(orgId, (source, transaction) =>
+    await runStudioTransaction(orgId, (source, transaction) =>
       addMember(source, transaction, { uid: account.uid, access }),
     );
     return createUser(orgId, account);
@@ -64,7 +64,7 @@ export async function createStudio({ name = 'Lantern Post', admin: adminDetails 
   /** Creates or updates a document without any check. `fields` may set `id`, `projectId` and `createdAt`. */
   async function writeDocument(collection, fields) {
     const change = buildUpsert(collection, { id: createId(), ...fields });
-    const [{ document }] = await runOrganizationTransaction(orgId, source =>
+    const [{ document }] = await runStudioTransaction(orgId, source =>
       writeChanges(source, [change]),
     );
     if (fields.createdAt) {
