@@ -1,5 +1,6 @@
 import { buildProjectPayload } from '../../dev/studio/builders.js';
 import { selectRecentProjects } from '../../src/store/projects/selectors.js';
+import { buildProjectRequest } from '../../src/store/sync/subscriptions/coreRequests.js';
 import { createMemoryServer } from '../support/memory/createMemoryServer.js';
 import { createTestClient, settleTimers } from './createTestClient.js';
 
@@ -49,4 +50,38 @@ test('a later launch does not wait for that read', async () => {
   await settleTimers();
 
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(1);
+});
+
+describe('the first load of a collection', () => {
+  /** Returns the queries that were opened for `documentCount` checklist items. */
+  async function loadChecklist(documentCount) {
+    for (let position = 0; position < documentCount; position += 1) {
+      await server.writeDocument('checklistItems', { projectId: 'alpha', position });
+    }
+    client = await createTestClient(server, coordinator);
+    const { backend, subscriptions } = client.getEngine();
+    const subscribeToQuery = vi.spyOn(backend, 'subscribeToQuery');
+    subscriptions.subscribe(buildProjectRequest('checklistItems', 'alpha'));
+    await settleTimers();
+    return subscribeToQuery.mock.calls.map(([, query]) => query);
+  }
+
+  test('keeps its listener if the result is small', async () => {
+    expect(await loadChecklist(100)).toHaveLength(1);
+  });
+
+  test('is replaced once by a listener of the changes if the result is large', async () => {
+    const projectFilter = ['projectId', '==', 'alpha'];
+    expect(await loadChecklist(101)).toMatchObject([
+      { filters: [projectFilter] },
+      { filters: [projectFilter, ['updatedAt', '>', expect.any(Number)]] },
+    ]);
+  });
+
+  test('still receives changes after that replacement', async () => {
+    await loadChecklist(101);
+    await server.writeDocument('checklistItems', { projectId: 'alpha', position: 101 });
+    await settleTimers();
+    expect(client.listDocuments('checklistItems', 'alpha')).toHaveLength(102);
+  });
 });

@@ -7,6 +7,8 @@ import { getCursorKey } from '../cache/cursors';
 import { WHOLE_COLLECTION } from '../groups';
 import { getRequestFilters, MAX_PROJECTS_PER_QUERY, openQueryListener } from './openQueryListener';
 
+const MAX_RETAINED_DOCUMENT_COUNT = 100;
+
 /** Leaves out the projects that the server would deny or does not have yet. */
 const listTargets = weakMapMemoize((request, member, pendingProjectIds) => {
   const projectIds = request.projectIds?.filter(
@@ -48,19 +50,41 @@ export function createSubscriptions(context) {
     listener.stop?.();
   }
 
+  function hasCursors({ keys }) {
+    return keys.every(key => cache.getCursor(key) !== undefined);
+  }
+
+  /**
+   * The SDK keeps each listener's result in memory and traverses it at every change to any query.
+   * So once `collection` has loaded, listeners of the changes replace those with a large first result.
+   */
+  function replaceLargeListeners(collection) {
+    const candidates = [...listeners].filter(listener => listener.collection === collection);
+    const largeListeners = candidates.filter(listener => listener.isLarge);
+    if (largeListeners.length > 0 && candidates.every(hasCursors)) {
+      largeListeners.forEach(stopListener);
+      scheduleReconcile();
+    }
+  }
+
   async function startListener(targets) {
     const { request } = targets[0];
+    const { collection } = request;
     const projectIds = targets.map(target => target.projectId);
-    const listener = { keys: targets.map(target => target.key), hasFailed: false, stop: null };
+    const keys = targets.map(target => target.key);
+    const listener = { collection, keys, hasFailed: false, isLarge: false, stop: null };
     listeners.add(listener);
     // Loading comes first, because it removes the cursor of a corrupt group.
     for (const chunk of splitIntoChunks(projectIds, MAX_PROJECTS_PER_QUERY)) {
-      await cache.loadQuery(request.collection, getRequestFilters(request, chunk));
+      await cache.loadQuery(collection, getRequestFilters(request, chunk));
     }
     notifyObservers();
     if (listeners.has(listener)) {
-      const onSettled = ({ hasFailed }) => {
+      const isFirstLoad = request.mode === 'delta' && !hasCursors(listener);
+      const onSettled = ({ hasFailed, documentCount }) => {
         listener.hasFailed = hasFailed;
+        listener.isLarge ||= isFirstLoad && documentCount > MAX_RETAINED_DOCUMENT_COUNT;
+        replaceLargeListeners(collection);
         notifyObservers();
       };
       listener.stop = openQueryListener(context, { request, projectIds, onSettled });

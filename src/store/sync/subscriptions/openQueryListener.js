@@ -77,13 +77,13 @@ export function openQueryListener(
         cursor,
         isCurrent: () => isOpen,
       });
-      onSettled({ hasFailed: false });
+      onSettled({ hasFailed: false, documentCount: snapshot.documents.length });
     }
 
     function handleError() {
       // A denial usually means that the user's access changed before the phone heard of it.
       store.dispatch(refreshIdentity());
-      onSettled({ hasFailed: true });
+      onSettled({ hasFailed: true, documentCount: 0 });
       onError();
     }
 
