@@ -30,6 +30,11 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background: white !important;
       }
+      /* A covered screen keeps its layout, as on a phone. At height 0, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input,
       textarea {
         outline: none;
