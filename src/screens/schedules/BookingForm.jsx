@@ -61,7 +61,8 @@ export const BookingForm = ({ booking, refusal, defaultValues, onSaved }) => {
       }
       await onSaved();
       navigation.goBack();
-      showToast('Booking saved');
+      // The list may be showing another day.
+      showToast(`Booked for ${formatInterval(getBookingFields(values).intervals[0])}`);
     },
   });
   useAvailabilitySubscription(form.control);

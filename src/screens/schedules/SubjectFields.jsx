@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { NO_PROJECT } from '@postreel/functions/domain/permissions';
 import { BOOKING_KIND_LABELS } from '@postreel/functions/domain/schedules/schemas';
+import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { getLabelOptions, useMemberOptions } from '../../components/form/options';
@@ -28,7 +29,8 @@ export const SubjectFields = ({ isNew }) => {
   const [kind, projectId, uid] = useWatch({ name: ['kind', 'projectId', 'uid'] });
   const isSession = kind === 'session';
   const teamUids = useSelector(state => selectProject(state, projectId)?.memberIds);
-  const personOptions = useMemberOptions().filter(
+  const memberOptions = useMemberOptions();
+  const personOptions = memberOptions.filter(
     ({ value }) =>
       !isSession || projectId === NO_PROJECT || value === uid || teamUids?.includes(value),
   );
@@ -75,6 +77,14 @@ export const SubjectFields = ({ isNew }) => {
           isOptional={kind !== 'leave'}
         />
       </FieldRow>
+      {personOptions.length < memberOptions.length && (
+        <Button
+          variant="link"
+          label="Someone missing? Add them to the team"
+          className="-my-4 self-start"
+          onPress={() => navigation.navigate('ProjectTeam', { projectId })}
+        />
+      )}
       <TextField
         name="title"
         label="Title"

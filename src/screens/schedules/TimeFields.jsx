@@ -1,30 +1,13 @@
-import { useEffect } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { addDays, countDaysBetween } from '@postreel/functions/domain/dates';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { SwitchRow } from '../../components/SwitchRow';
-
-/** Moves the end date with the start date, so that the booking keeps its length. */
-function useLinkedEndDate() {
-  const { getValues, setValue, watch } = useFormContext();
-  useEffect(() => {
-    let previousStartDate = getValues('startDate');
-    const subscription = watch(({ startDate, endDate }) => {
-      const dayCount = countDaysBetween(previousStartDate, startDate);
-      previousStartDate = startDate;
-      if (dayCount !== 0) {
-        setValue('endDate', addDays(endDate, dayCount), { shouldDirty: true });
-      }
-    });
-    return subscription.unsubscribe;
-  }, [getValues, setValue, watch]);
-}
+import { useLinkedEnd } from './useLinkedEnd';
 
 export const TimeFields = () => {
   const { field: allDayField } = useController({ name: 'isAllDay' });
-  useLinkedEndDate();
+  useLinkedEnd();
   return (
     <>
       <View className="-my-3">

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatMinutes } from '@postreel/functions/domain/format';
+import { formatDate, formatMinutes } from '@postreel/functions/domain/format';
 import { createId } from '@postreel/functions/domain/ids';
 import { hoursFormSchema } from '@postreel/functions/domain/workHours/schemas';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -37,7 +37,8 @@ export const NewHoursForm = ({ initialValues, canChoosePerson, onSaved }) => {
     onSubmit: async values => {
       await dispatch(submitMutation('createHours', { ...values, entryId }));
       await onSaved();
-      showToast(`Logged ${formatMinutes(values.minutes)}`);
+      const dateText = values.date === today ? '' : ` on ${formatDate(values.date, today)}`;
+      showToast(`Logged ${formatMinutes(values.minutes)}${dateText}`);
       navigation.goBack();
     },
   });
