@@ -12,7 +12,7 @@ export const Chip = ({ label, icon, role = 'radio', isSelected = false, onPress 
       label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={`flex-row items-center gap-1 rounded-full border px-3.5 py-[7px] ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'}`}

@@ -6,7 +6,6 @@ import { selectToday } from '../store/clock/clockSlice';
 import { getRangePresets, setRangeBound } from '../utils/dateRanges';
 import { ChipRow } from './ChipRow';
 import { Field } from './form/Field';
-import { FieldRow } from './form/FieldRow';
 import { PickerInput } from './form/PickerInput';
 import { DateSheet } from './sheets/DateSheet';
 
@@ -34,18 +33,20 @@ export const DateRangePicker = ({ value, extraPresets = [], onChange }) => {
           onChange={onChange}
         />
       </View>
-      <FieldRow>
+      <View className="flex-row gap-3">
         {Object.entries(BOUND_LABELS).map(([bound, label]) => (
-          <Field key={bound} label={label}>
-            <PickerInput
-              label={label}
-              valueText={formatDate(value[bound], today)}
-              icon="event"
-              onPress={() => setOpenBound(bound)}
-            />
-          </Field>
+          <View key={bound} className="flex-1">
+            <Field label={label}>
+              <PickerInput
+                label={label}
+                valueText={formatDate(value[bound], today)}
+                icon="event"
+                onPress={() => setOpenBound(bound)}
+              />
+            </Field>
+          </View>
         ))}
-      </FieldRow>
+      </View>
       {openBound && (
         <DateSheet
           title={BOUND_LABELS[openBound]}

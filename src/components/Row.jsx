@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../theme/fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,10 +16,13 @@ export const Row = ({
   onPress,
   ...props
 }) => {
+  // With large text, a wide `trailing` moves below the title.
+  const isLargeText = useIsLargeText();
+  const rowClass = isLargeText ? `${ROW_CLASS} flex-wrap content-center justify-end` : ROW_CLASS;
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View className={isLargeText ? 'min-w-[50%] flex-1' : 'flex-1'}>
         <Text variant="strong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
@@ -36,10 +40,10 @@ export const Row = ({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} className={ROW_CLASS} {...props}>
+    <Touchable onPress={onPress} className={rowClass} {...props}>
       {content}
     </Touchable>
   ) : (
-    <View className={ROW_CLASS}>{content}</View>
+    <View className={rowClass}>{content}</View>
   );
 };

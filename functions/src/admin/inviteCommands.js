@@ -45,7 +45,7 @@ export const createInvites = {
     await assertProjectsExist(orgId, access.projectIds);
     const addresses = emails.length > 0 ? [...new Set(emails)] : [null];
     const message = `You can make ${MAX_INVITE_COUNT_PER_DAY} invites a day. Try the rest tomorrow.`;
-    // Counted per user, since one user can create any number of organizations.
+    // Counted per user, since one user can create several organizations.
     await consumeRateLimit({
       key: `invites/${uid}`,
       limit: MAX_INVITE_COUNT_PER_DAY,

@@ -31,8 +31,8 @@ export const AssetCard = ({ asset }) => {
         style={{ backgroundColor: getProjectColor(projectId) }}
       />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" numberOfLines={1} className="min-w-[45%] flex-1">
             {label}
           </Text>
           <SyncMark documentId={id} />

@@ -14,7 +14,13 @@ const MonthHeader = ({ month, addMonth }) => (
     </PeriodHeader>
     <View aria-hidden className="flex-row pb-1">
       {WEEKDAY_NAMES.map(name => (
-        <Text key={name} variant="small" color="muted" className="flex-1 text-center">
+        <Text
+          key={name}
+          variant="small"
+          color="muted"
+          maxFontSizeMultiplier={1.2}
+          className="flex-1 text-center"
+        >
           {name}
         </Text>
       ))}

@@ -75,7 +75,7 @@ export const SchedulesScreen = ({ navigation, route }) => {
   return (
     <Screen title="Schedules" actions={actions}>
       <WeekStrip date={date} days={days} onChange={setDate} />
-      <View className="flex-row items-center pr-4">
+      <View className="flex-row items-center gap-2 pr-4">
         <View className="flex-1">
           <ChipRow label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         </View>

@@ -43,8 +43,8 @@ export const TicketCard = ({ ticket }) => {
 
   return (
     <Card className="gap-2.5 p-3.5">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="min-w-[68%] flex-1">
           <Text variant="heading">{subject}</Text>
           <Text variant="caption" color="muted">
             {joinParts(formatTicketReference(ticket), formatInstant(createdAt, today))}

@@ -55,8 +55,8 @@ export const OutboxEntryCard = ({ entry }) => {
 
   return (
     <Card className="gap-2 p-3.5">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-3">
+        <View className="min-w-[60%] flex-1">
           <Text variant="strong">{title}</Text>
           <Text variant="caption" color="muted">
             {joinParts(project?.name, formatInstant(entry.occurredAt, today))}

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { isLiveDocument } from '@postreel/functions/domain/changes';
 import { buildDataAssetPayload } from '../../../dev/studio/addDataAsset';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryPhone } from '../../../tests/support/memory/createMemoryPhone';
 import { ORG_ID } from '../../../tests/support/memory/createMemoryServer';
@@ -41,9 +42,9 @@ async function saveRefusedEntry({ name, payload, submitLabel }) {
   phone.storage.values.set(key, JSON.stringify({ ...REFUSED_ENTRY, name, payload, changes: [] }));
   renderApp(server, coordinator, { path: 'data-centre', phone });
   await screen.findByText('HDD-014');
-  fireEvent.press(screen.getByRole('button', { name: 'View' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
-  fireEvent.press(await screen.findByRole('button', { name: submitLabel }));
+  await pressButton('View');
+  await pressButton('Edit');
+  await pressButton(submitLabel);
   await waitFor(() => expect(phone.storage.values.has(key)).toBe(false));
 }
 

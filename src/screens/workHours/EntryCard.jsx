@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { selectMemberName } from '../../store/members/selectors';
 import { selectHoursProjectName } from '../../store/workHours/selectors';
+import { useIsLargeText } from '../../theme/fontScale';
 
 /** With `onRestart` the card has a button that starts a timer like this entry. */
 export const EntryCard = ({ entry, onRestart }) => {
@@ -17,6 +18,8 @@ export const EntryCard = ({ entry, onRestart }) => {
   const { id, projectId, note, minutes, needsReview, correctedBy } = entry;
   const projectName = useSelector(state => selectHoursProjectName(state, projectId));
   const correctorName = useSelector(state => correctedBy && selectMemberName(state, correctedBy));
+  const isLargeText = useIsLargeText();
+  const duration = <Text variant="strong">{formatMinutes(minutes)}</Text>;
   return (
     <Card className={`flex-row items-center ${onRestart ? 'pr-1' : 'pr-3.5'}`}>
       <Touchable
@@ -31,6 +34,7 @@ export const EntryCard = ({ entry, onRestart }) => {
           <Text variant="strong" numberOfLines={1}>
             {projectName}
           </Text>
+          {isLargeText && duration}
           {Boolean(note) && (
             <Text variant="caption" color="muted" numberOfLines={2}>
               {note}
@@ -46,7 +50,7 @@ export const EntryCard = ({ entry, onRestart }) => {
           )}
         </View>
         <SyncMark documentId={id} />
-        <Text variant="strong">{formatMinutes(minutes)}</Text>
+        {!isLargeText && duration}
       </Touchable>
       {onRestart && (
         <IconButton

@@ -11,8 +11,10 @@ import { selectHoursProjectName } from '../../store/workHours/selectors';
 
 function getTimeHint(text) {
   const minutes = parseDuration(text);
-  const reading = minutes > 0 && formatMinutes(minutes);
-  return reading && reading !== text ? `That’s ${reading}.` : 'Type 90, 1:30 or 1h 30m.';
+  const durationText = minutes > 0 && formatMinutes(minutes);
+  return durationText && durationText !== text
+    ? `That’s ${durationText}.`
+    : 'Type 90, 1:30 or 1h 30m.';
 }
 
 export const HoursFields = ({ hasPersonField }) => {

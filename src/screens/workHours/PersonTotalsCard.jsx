@@ -13,9 +13,9 @@ export const PersonTotalsCard = ({ person, onPress }) => {
   const name = useSelector(state => selectHoursOwnerName(state, person.id));
   return (
     <Card className="gap-1 px-3.5 pb-2.5 pt-3" onPress={onPress}>
-      <View className="-mr-1.5 flex-row items-center gap-2.5">
+      <View className="-mr-1.5 flex-row flex-wrap items-center justify-end gap-x-2.5">
         <Avatar uid={person.id} size={36} />
-        <View className="flex-1">
+        <View className="min-w-[30%] flex-1">
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
