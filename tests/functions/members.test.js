@@ -133,7 +133,7 @@ describe('after an account is deleted', () => {
     await (await signInClient(arun)).runCommand('deleteAccount');
   });
 
-  test('the sign-in and the account are gone', async () => {
+  test('the sign-in and the account are deleted', async () => {
     await expect(auth.getUser(arun.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     expect(await readDocument({}, 'accounts', arun.uid)).toBeNull();
   });
@@ -145,12 +145,12 @@ describe('after an account is deleted', () => {
     });
   });
 
-  test('the exported reports and their files are gone', async () => {
+  test('the exported reports and their files are deleted', async () => {
     expect(await studio.listDocuments('reports')).toEqual([]);
     expect(await mediaStore.readObject(getReportKey())).toBeNull();
   });
 
-  test('the support tickets are gone', async () => {
+  test('the support tickets are deleted', async () => {
     expect(await studio.listDocuments('supportTickets')).toEqual([]);
   });
 });

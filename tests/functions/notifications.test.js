@@ -103,7 +103,7 @@ describe('with a recipient', () => {
       expect(await countSends(await buildUnsentNotification({ targetId: 'deleted' }))).toBe(0);
     });
 
-    test('a cancelled booking is sent although the booking is gone', async () => {
+    test('a cancelled booking is sent although the booking is deleted', async () => {
       expect(await countSends(await buildUnsentNotification({ type: 'booking_cancelled' }))).toBe(
         1,
       );

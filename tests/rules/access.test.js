@@ -187,7 +187,7 @@ test('a list that names one hidden project is denied', async () => {
   expect(await rules.listAllowedCallers(listTasks)).toEqual(['admin', 'coordinatorOfAll']);
 });
 
-test('a revoked phone can see that its own session is gone', async () => {
+test('a revoked phone can see that its own session is deleted', async () => {
   expect(
     await isAllowed(getDoc(doc(rules.databases.revoked, 'accounts/revoked/sessions/session'))),
   ).toBe(true);

@@ -99,7 +99,7 @@ function expectAppliedOnceOrListed(edit, { server, acceptedEdits }) {
   const isListed = client
     .getEntries()
     .some(({ id, status }) => id === entry.id && status !== 'pending');
-  // Deleting a document that is already gone needs no write.
+  // Deleting a document that is already deleted needs no write.
   const isMootDeletion =
     entry.changes.length === 1 &&
     entry.changes[0].type === 'delete' &&

@@ -39,7 +39,7 @@ export const appLock = {
     });
   },
 
-  /** Resolves with false if the item is gone, and rejects if the user cancels or fails. */
+  /** Resolves with false if the item is missing, and rejects if the user cancels or fails. */
   async authenticate() {
     const credentials = await Keychain.getGenericPassword(getItemOptions());
     return credentials?.password === UNLOCK_TOKEN;
