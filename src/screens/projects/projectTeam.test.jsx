@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import {
   createProjectFixture,
@@ -9,7 +10,7 @@ test('a project whose team is only its creator leads to the team', async () => {
   const { server, coordinator } = await createProjectFixture();
   renderApp(server, coordinator, { path: `projects/${PROJECT_ID}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add people' }));
+  await pressButton('Add people');
 
   expect(await screen.findByText(/^People on Monsoon Tapes/)).toBeOnTheScreen();
 });
@@ -20,7 +21,7 @@ test('an admin with nobody left to add is offered an invite', async () => {
     path: `projects/${PROJECT_ID}/team`,
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add people' }));
+  await pressButton('Add people');
 
   expect(await screen.findByRole('button', { name: 'Invite people' })).toBeOnTheScreen();
 });

@@ -1,20 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildNewNodes } from '@postreel/functions/domain/projects/nodeForm';
+import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { addDelivery, buildMatrixPayload } from '../../../tests/support/deliveries';
 import { createMemoryPhone } from '../../../tests/support/memory/createMemoryPhone';
 import { ORG_ID } from '../../../tests/support/memory/createMemoryServer';
 import {
-  createProjectFixture,
   PROJECT_ID,
+  setUpProjectFixture,
 } from '../../../tests/support/memory/createProjectFixture';
 import { getAreaPrefix } from '../../store/storageKeys';
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createProjectFixture();
-});
+const fixture = setUpProjectFixture();
 
 /** Opens "Not saved" with one refused mutation, and taps its Edit. */
 async function editRefusedEntry(name, payload) {
@@ -39,7 +36,7 @@ async function editRefusedEntry(name, payload) {
   phone.storage.values.set(key, JSON.stringify(entry));
   renderApp(server, coordinator, { path: 'unsaved', phone });
   await screen.findByText(/^Monsoon Tapes ·/);
-  fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
 }
 
 async function fillField(label, text) {
@@ -48,7 +45,7 @@ async function fillField(label, text) {
 
 /** Resolves once the refused entry is gone and its replacement is on the server. */
 async function submitForm(label) {
-  fireEvent.press(await screen.findByRole('button', { name: label }));
+  await pressButton(label);
   await screen.findByText('Everything is saved');
 }
 

@@ -13,8 +13,8 @@ function replaceDeletedNodes(state, payload) {
 }
 
 /**
- * `useRefusedEntry` for a record of a project. `payload` outlasts the entry, and names the project
- * in place of a deleted episode or branch.
+ * `useRefusedEntry` for a record of a project. `payload` names the project in place of
+ * a deleted episode or branch.
  */
 export function useRefusedRecord(refusedEntryId) {
   const store = useStore();

@@ -1,6 +1,7 @@
 import { addProject, getRelativeDate } from '../../../dev/studio/addProject.js';
 import { createStudio } from '../../../dev/studio/createStudio.js';
 import { fillField, openTab, pickDate, pickOption, tapButton } from '../../e2e/actions.js';
+import { addRefusedNote } from '../../support/refusedNote.js';
 
 const SERIES_PATH = '/projects/monsoon-tapes';
 const EPISODE_PATH = `${SERIES_PATH}?nodeId=monsoon-tapes-ep3`;
@@ -42,6 +43,20 @@ async function createEmptyArchiveAdmin() {
   return studio.admin;
 }
 
+function buildRefusedNoteScene() {
+  let admin;
+  return {
+    name: 'refused-note',
+    path: '/projects/long/Notes?nodeId=episode',
+    user: async () => (admin = await createLongTitleAdmin()),
+    prepare: async page => {
+      await addRefusedNote(page, admin, { id: 'long' });
+      await tapButton(page, 'Edit');
+    },
+    readyText: 'Episode or branch',
+  };
+}
+
 export const scenes = [
   { name: 'long-title', path: '/projects/long', user: createLongTitleAdmin, readyText: 'No lead' },
   {
@@ -79,6 +94,13 @@ export const scenes = [
     name: 'checklist-empty',
     path: '/projects/gilli-golu/Checklists?nodeId=gilli-golu-ep9',
     readyText: 'Nothing to check yet',
+  },
+  buildRefusedNoteScene(),
+  {
+    name: 'edit-episode',
+    path: EPISODE_PATH,
+    prepare: page => tapButtons(page, 'More actions', 'Edit episode'),
+    readyText: 'Episode number',
   },
   { name: 'list', path: '/projects', readyText: /8 episodes/ },
   {
