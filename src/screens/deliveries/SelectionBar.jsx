@@ -55,7 +55,12 @@ export const SelectionBar = ({ projectId, deliveries, selection }) => {
       style={{ paddingBottom: bottomInset + 8 }}
     >
       <IconButton icon="close" label="Stop selecting" onPress={selection.endSelection} />
-      <Text variant="strong" role="status" className="flex-1">{`${selectedCount} selected`}</Text>
+      <Text
+        variant="strong"
+        role="status"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >{`${selectedCount} selected`}</Text>
       <Button
         variant="link"
         label={selection.hasDeliveries(deliveries) ? 'None' : 'All'}

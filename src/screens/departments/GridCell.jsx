@@ -6,6 +6,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TONE_FILL_CLASSES } from '../../theme/tones';
 
+export const MAX_GRID_FONT_SCALE = 1.2;
+
 const RISK_LABELS = { overdue: 'overdue', due_soon: 'due soon' };
 
 function getCellTone(percent, risk) {
@@ -38,7 +40,7 @@ export const GridCell = ({ label, cell, risk, onPress }) => {
         {percent === 100 ? (
           <Icon name="check" size={18} color="on-success" />
         ) : (
-          <Text variant="label" color={`on-${tone}`} maxFontSizeMultiplier={1.2}>
+          <Text variant="label" color={`on-${tone}`} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
             {formatCell(percent, risk)}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { RISK_TONES } from '@postreel/functions/domain/attention/risks';
 import { formatDate, formatDueDate } from '@postreel/functions/domain/format';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { MAX_GRID_FONT_SCALE } from './GridCell';
 import { getShortLabel } from './nodeLabels';
 
 export const GridRowLabel = ({ row: { node, percent, isGroup }, risk, today, onPress }) => {
@@ -21,7 +22,7 @@ export const GridRowLabel = ({ row: { node, percent, isGroup }, risk, today, onP
         variant="label"
         color={isGroup ? 'primary' : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
         {getShortLabel(node)}
       </Text>
@@ -29,7 +30,7 @@ export const GridRowLabel = ({ row: { node, percent, isGroup }, risk, today, onP
         variant="small"
         color={risk ? `on-${RISK_TONES[risk]}` : 'muted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
         {isDue ? formatDate(node.dueDate, node.dueDate) : `${percent}%`}
       </Text>

@@ -5,7 +5,7 @@ import { getNodeRisk, isProjectInProgress } from '@postreel/functions/domain/att
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
-import { GridCell } from './GridCell';
+import { GridCell, MAX_GRID_FONT_SCALE } from './GridCell';
 import { GridRowLabel } from './GridRowLabel';
 import { getShortLabel } from './nodeLabels';
 import { useCanSetPercent } from './useCanSetPercent';
@@ -24,8 +24,11 @@ function getLengthClass(texts) {
 }
 
 /** Columns share the spare width. Where they do not fit, a cut one shows that the grid scrolls. */
-function getColumnWidths(windowWidth, rows, departments) {
-  const labelWidth = LABEL_WIDTHS[getLengthClass(rows.map(row => getShortLabel(row.node)))];
+function getColumnWidths({ width: windowWidth, fontScale }, rows, departments) {
+  const labelClass = getLengthClass(rows.map(row => getShortLabel(row.node)));
+  const labelWidth = Math.ceil(
+    LABEL_WIDTHS[labelClass] * Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE),
+  );
   const minCellWidth = MIN_CELL_WIDTHS[getLengthClass(departments.map(({ name }) => name))];
   const availableWidth = windowWidth - HORIZONTAL_PADDING - labelWidth;
   const fittingCount = Math.floor(availableWidth / minCellWidth);
@@ -42,7 +45,7 @@ export const ProgressGrid = ({ project, rows, departments, onEditPercent }) => {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const canSetPercent = useCanSetPercent(project.id);
-  const { labelWidth, cellWidth } = getColumnWidths(useWindowDimensions().width, rows, departments);
+  const { labelWidth, cellWidth } = getColumnWidths(useWindowDimensions(), rows, departments);
   const risks = rows.map(({ node, percent }) =>
     isProjectInProgress(project) ? getNodeRisk(node, percent, today) : null,
   );
@@ -71,7 +74,7 @@ export const ProgressGrid = ({ project, rows, departments, onEditPercent }) => {
                   variant="small"
                   color="muted"
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
                   className="text-center"
                 >
                   {name}

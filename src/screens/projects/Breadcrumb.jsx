@@ -33,13 +33,25 @@ export const Breadcrumb = ({ project, node }) => {
           onPress={() => openAncestor(navigation, project.id, id)}
           className="min-h-11 min-w-11 shrink flex-row items-center"
         >
-          <Text variant="strong" color="primary" numberOfLines={1} className="shrink">
+          <Text
+            variant="strong"
+            color="primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="shrink"
+          >
             {title}
           </Text>
           <Icon name="chevron-right" size={18} color="muted" />
         </Touchable>
       ))}
-      <Text variant="heading" role="heading" numberOfLines={1} className="max-w-[45%] shrink-0">
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="max-w-[45%] shrink-0"
+      >
         {node.title}
       </Text>
     </View>

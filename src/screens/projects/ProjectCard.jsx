@@ -18,6 +18,7 @@ import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectProjectSummary } from '../../store/projects/listSelectors';
+import { useIsLargeText } from '../../theme/fontScale';
 import { PROJECT_STATUS_TONES } from '../../theme/tones';
 import { useIsNarrowScreen } from '../../theme/useIsNarrowScreen';
 
@@ -33,6 +34,7 @@ function formatDeliveryLine(project, { highlight, acceptedCount, deliveryCount }
 export const ProjectCard = ({ project }) => {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const today = useSelector(selectToday);
   const summary = useSelector(state => selectProjectSummary(state, project.id));
   const { percent, highlight, episodeCount } = summary;
@@ -45,11 +47,11 @@ export const ProjectCard = ({ project }) => {
       className="flex-row gap-3 p-3"
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
-      <ProjectCover project={project} size={isNarrow ? 'small' : 'large'} />
+      <ProjectCover project={project} size={isNarrow || isLargeText ? 'small' : 'large'} />
       <View className="flex-1 justify-between gap-1">
         <View>
-          <View className="flex-row items-center gap-2">
-            <Text variant="heading" numberOfLines={1} className="flex-1">
+          <View className={isLargeText ? 'items-start gap-1 pb-1' : 'flex-row items-center gap-2'}>
+            <Text variant="heading" numberOfLines={1} className={isLargeText ? '' : 'flex-1'}>
               {project.name}
             </Text>
             <SyncMark documentId={project.id} />
