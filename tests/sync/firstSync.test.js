@@ -85,3 +85,47 @@ describe('the first load of a collection', () => {
     expect(client.listDocuments('checklistItems', 'alpha')).toHaveLength(102);
   });
 });
+
+describe('the first load of more than 60 projects', () => {
+  const projectIds = Array.from({ length: 61 }, (_, index) => `project${index}`);
+
+  beforeEach(async () => {
+    for (const projectId of projectIds) {
+      await coordinator.applyMutation('createProject', buildProjectPayload({ projectId }));
+    }
+    client = await createTestClient(server, coordinator);
+  });
+
+  function subscribeToProgress() {
+    const request = { collection: 'departmentProgress', mode: 'delta', projectIds };
+    client.getEngine().subscriptions.subscribe(request);
+    return request;
+  }
+
+  test('has one unanswered query at a time', async () => {
+    const subscribeToQuery = vi.spyOn(client.getEngine().backend, 'subscribeToQuery');
+    subscribeToQuery.mockReturnValue(() => {});
+    subscribeToProgress();
+    await settleTimers();
+    expect(subscribeToQuery).toHaveBeenCalledOnce();
+  });
+
+  test('reaches every project', async () => {
+    const request = subscribeToProgress();
+    await settleTimers();
+    expect(client.getEngine().subscriptions.getStatus(request)).toBe('ready');
+  });
+
+  test('restores stored documents without a cursor while offline', async () => {
+    const document = { id: 'edit', projectId: 'project60', revision: 1 };
+    await client.getEngine().cache.storeRecords([{ collection: 'departmentProgress', document }]);
+    await settleTimers();
+    client.phone.setOnline(false);
+    await client.restart();
+
+    subscribeToProgress();
+    await settleTimers();
+
+    expect(client.listDocuments('departmentProgress', 'project60')).toEqual([document]);
+  });
+});

@@ -1,11 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { groupBy, splitIntoChunks } from '@postreel/functions/domain/arrays';
+import { splitIntoChunks } from '@postreel/functions/domain/arrays';
 import { hasAllProjects, hasProject } from '@postreel/functions/domain/permissions';
 import { selectPendingProjectIds } from '../../members/selectors';
 import { selectServerMember } from '../../session/sessionSlice';
 import { getCursorKey } from '../cache/cursors';
 import { WHOLE_COLLECTION } from '../groups';
 import { getRequestFilters, MAX_PROJECTS_PER_QUERY, openQueryListener } from './openQueryListener';
+import { listNewListenerTargets, listObsoleteListeners } from './planListeners';
 
 const MAX_RETAINED_DOCUMENT_COUNT = 100;
 
@@ -50,21 +51,14 @@ export function createSubscriptions(context) {
     listener.stop?.();
   }
 
-  function hasCursors({ keys }) {
-    return keys.every(key => cache.getCursor(key) !== undefined);
+  function hasCursor(key) {
+    return cache.getCursor(key) !== undefined;
   }
 
-  /**
-   * The SDK keeps each listener's result in memory and traverses it at every change to any query.
-   * So once `collection` has loaded, listeners of the changes replace those with a large first result.
-   */
-  function replaceLargeListeners(collection) {
-    const candidates = [...listeners].filter(listener => listener.collection === collection);
-    const largeListeners = candidates.filter(listener => listener.isLarge);
-    if (largeListeners.length > 0 && candidates.every(hasCursors)) {
-      largeListeners.forEach(stopListener);
-      scheduleReconcile();
-    }
+  /** False while storage holds documents of `targets` that are not in the store. */
+  function isRestored(request, targets) {
+    const projectIds = targets.map(target => target.projectId);
+    return cache.isQueryLoaded(request.collection, getRequestFilters(request, projectIds));
   }
 
   async function startListener(targets) {
@@ -72,7 +66,14 @@ export function createSubscriptions(context) {
     const { collection } = request;
     const projectIds = targets.map(target => target.projectId);
     const keys = targets.map(target => target.key);
-    const listener = { collection, keys, hasFailed: false, isLarge: false, stop: null };
+    const listener = {
+      collection,
+      keys,
+      isSettled: false,
+      hasFailed: false,
+      isLarge: false,
+      stop: null,
+    };
     listeners.add(listener);
     // Loading comes first, because it removes the cursor of a corrupt group.
     for (const chunk of splitIntoChunks(projectIds, MAX_PROJECTS_PER_QUERY)) {
@@ -80,50 +81,35 @@ export function createSubscriptions(context) {
     }
     notifyObservers();
     if (listeners.has(listener)) {
-      const isFirstLoad = request.mode === 'delta' && !hasCursors(listener);
+      const isFirstLoad = request.mode === 'delta' && !keys.every(hasCursor);
       const onSettled = ({ hasFailed, documentCount }) => {
-        listener.hasFailed = hasFailed;
-        listener.isLarge ||= isFirstLoad && documentCount > MAX_RETAINED_DOCUMENT_COUNT;
-        replaceLargeListeners(collection);
+        if (!listener.isSettled || listener.hasFailed) {
+          listener.isLarge = isFirstLoad && documentCount > MAX_RETAINED_DOCUMENT_COUNT;
+          scheduleReconcile();
+        }
+        Object.assign(listener, { isSettled: true, hasFailed });
         notifyObservers();
       };
       listener.stop = openQueryListener(context, { request, projectIds, onSettled });
     }
   }
 
-  /** A member who has every project can read the changes of any number of them with one query. */
-  function splitTargets(targets) {
-    const [{ request, key }] = targets;
-    const canShareQuery =
-      request.mode === 'delta' &&
-      cache.getCursor(key) !== undefined &&
-      hasAllProjects(selectServerMember(store.getState()));
-    return canShareQuery ? [targets] : splitIntoChunks(targets, MAX_PROJECTS_PER_QUERY);
-  }
-
   function reconcileListeners() {
     isReconcileScheduled = false;
-    const targets =
-      !isOpen || !selectServerMember(store.getState())
-        ? []
-        : [...registrations].flatMap(({ request }) => getTargets(request));
-    const uncoveredTargets = new Map(targets.map(target => [target.key, target]));
-    [...listeners]
-      .filter(({ keys }) => !keys.every(key => uncoveredTargets.has(key)))
-      .forEach(stopListener);
-    listeners.forEach(({ keys }) => keys.forEach(key => uncoveredTargets.delete(key)));
-    // A query starts from its lowest cursor, so targets without one are queried separately.
-    const getQueryKey = ({ request, projectId, key }) =>
-      [
-        getCursorKey(request, request.mode === 'history' ? projectId : ''),
-        projectId === WHOLE_COLLECTION,
-        cache.getCursor(key) === undefined,
-      ].join();
-    [...groupBy([...uncoveredTargets.values()], getQueryKey).values()]
-      .flatMap(splitTargets)
-      .forEach(chunk =>
-        startListener(chunk).catch(error => logError('Starting a listener failed', error)),
-      );
+    const member = selectServerMember(store.getState());
+    // The latest request comes first, because it is that of the screen in view.
+    const requests = isOpen && member ? [...registrations].reverse() : [];
+    const plan = {
+      targets: requests.flatMap(({ request }) => getTargets(request)),
+      listeners,
+      hasCursor,
+      isRestored,
+      hasAllProjects: Boolean(member) && hasAllProjects(member),
+    };
+    listObsoleteListeners(plan).forEach(stopListener);
+    listNewListenerTargets(plan).forEach(targets =>
+      startListener(targets).catch(error => logError('Starting a listener failed', error)),
+    );
   }
 
   function scheduleReconcile() {
@@ -146,16 +132,10 @@ export function createSubscriptions(context) {
 
   function computeStatus(request) {
     const targets = getTargets(request);
-    const filters = getRequestFilters(
-      request,
-      targets.map(target => target.projectId),
-    );
-    if (!cache.isQueryLoaded(request.collection, filters)) {
+    if (!isRestored(request, targets)) {
       return 'restoring';
     }
-    const missingKeys = targets
-      .map(target => target.key)
-      .filter(key => cache.getCursor(key) === undefined);
+    const missingKeys = targets.map(target => target.key).filter(key => !hasCursor(key));
     if (missingKeys.length === 0) {
       return 'ready';
     }
