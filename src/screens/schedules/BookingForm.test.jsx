@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../tests/app/actions';
+import { pressButton, pressControl } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
 import { createMemoryTeam } from '../../../tests/support/memory/createMemoryTeam';
 
@@ -39,4 +39,15 @@ test('the form starts with the only active project', async () => {
   await pressButton('New booking');
 
   expect(await screen.findByRole('button', { name: 'Project: Kaveri Road' })).toBeOnTheScreen();
+});
+
+test('a session links to the project’s team if a member is not on it', async () => {
+  renderSchedules();
+  await pressButton('New booking');
+  await pressButton('Project: Choose');
+  await pressControl('radio', /Kaveri Road/);
+
+  await pressButton('Someone missing? Add them to the team');
+
+  expect(await screen.findByRole('heading', { name: /^Team/ })).toBeOnTheScreen();
 });

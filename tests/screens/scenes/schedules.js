@@ -69,7 +69,15 @@ export const scenes = [
     prepare: page => tapButton(page, /Ep 6 offline/),
     readyText: 'Booked by',
   },
-  { name: 'form', path, prepare: page => tapButton(page, 'New booking'), readyText: 'Repeat on' },
+  {
+    name: 'form',
+    path,
+    prepare: async page => {
+      await tapButton(page, 'New booking');
+      await pickOption(page, 'Project', 'Gilli & Golu');
+    },
+    readyText: 'Someone missing?',
+  },
   {
     name: 'conflict',
     path,
