@@ -33,6 +33,16 @@ test('starts offline still signed in, with projects and tasks readable', async (
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(1);
 });
 
+test('an unsent edit keeps the identity of the lists that only earlier edits changed', async () => {
+  client.phone.setOnline(false);
+  await client.submit('createNote', buildNote());
+  const notes = client.listDocuments('notes', 'alpha');
+
+  await client.submit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
+
+  expect(client.listDocuments('notes', 'alpha')).toBe(notes);
+});
+
 test('loads year-old tasks of a project that the member gains', async () => {
   const admin = await server.addMember({ role: 'admin' });
   await admin.applyMutation('createProject', buildProjectPayload({ projectId: 'beta' }));

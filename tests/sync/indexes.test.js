@@ -43,7 +43,13 @@ function listRequests(projectIds) {
       getWindowRequest({ filter, permittedProjectIds: projectIds, today: TODAY, windowIndex: 0 }),
     ),
     { collection: 'workHours', mode: 'delta', projectIds },
-    { collection: 'workHours', mode: 'snapshot', projectIds, filters: [['date', '>=', TODAY]] },
+    {
+      collection: 'workHours',
+      mode: 'snapshot',
+      projectIds,
+      filters: [['date', '>=', TODAY]],
+      changeFilters: [],
+    },
     {
       collection: 'activity',
       mode: 'snapshot',

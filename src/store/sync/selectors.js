@@ -21,8 +21,9 @@ const getEntryChanges = weakMapMemoize(entry =>
 );
 
 const selectChangesByGroupKey = createSelector([selectPendingEntries], entries =>
-  groupBy(entries.flatMap(getEntryChanges), change =>
-    getGroupKey(change.collection, change.projectId),
+  groupBy(
+    entries.flatMap(entry => getEntryChanges(entry)),
+    change => getGroupKey(change.collection, change.projectId),
   ),
 );
 
@@ -37,13 +38,16 @@ function applyPendingChange(current, change) {
   return { ...document, revision: current?.revision ?? 0 };
 }
 
-const applyPendingChanges = weakMapMemoize((group, changes) => {
+const applyChanges = weakMapMemoize((group, ...changes) => {
   const documentsById = { ...group };
   changes.forEach(change => {
     documentsById[change.id] = applyPendingChange(documentsById[change.id], change);
   });
   return documentsById;
 });
+
+// Every group gets a new `changes` array with each edit, so the result is memoized by its items too.
+const applyPendingChanges = weakMapMemoize((group, changes) => applyChanges(group, ...changes));
 
 const listLiveDocuments = weakMapMemoize(group => Object.values(group).filter(isLiveDocument));
 

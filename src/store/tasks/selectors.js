@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy, sortBy } from '@postreel/functions/domain/arrays';
 import {
   canSetTaskStatus,
@@ -9,15 +9,24 @@ import {
 import { selectToday } from '../clock/clockSlice';
 import { selectMember } from '../members/selectors';
 import { selectIsProjectActive, selectNode } from '../projects/nodeSelectors';
-import { selectActiveDocuments } from '../projects/selectors';
+import { selectActiveDocuments, selectActiveProjectIds } from '../projects/selectors';
 import { selectUid } from '../session/sessionSlice';
 import { SHALLOW_EQUAL_OPTIONS } from '../shallowEqualOptions';
+import { selectDocumentLists } from '../sync/selectors';
 
 const selectActiveTasks = state => selectActiveDocuments(state, 'tasks');
 
+const filterByAssignee = weakMapMemoize((tasks, uid) =>
+  tasks.filter(task => task.assigneeUid === uid),
+);
+
+/** A change filters only the tasks of its own project again. */
 export const selectAssigneeTasks = createSelector(
-  [selectActiveTasks, (state, uid) => uid],
-  (tasks, uid) => tasks.filter(task => task.assigneeUid === uid),
+  [
+    state => selectDocumentLists(state, 'tasks', selectActiveProjectIds(state)),
+    (state, uid) => uid,
+  ],
+  (taskLists, uid) => taskLists.flatMap(tasks => filterByAssignee(tasks, uid)),
   SHALLOW_EQUAL_OPTIONS,
 );
 

@@ -27,5 +27,6 @@ export function useTeamHoursStatus({ from, to }, projectId) {
       ['date', '>=', from],
       ['date', '<=', to],
     ],
+    changeFilters: [],
   });
 }
