@@ -6,6 +6,9 @@ import { ScrollContent, useContentPadding } from './ScrollContent';
 // FlashList would otherwise keep the first visible row still and hide a row inserted above it.
 const SHOW_INSERTED_ROWS = { disabled: true };
 
+// By default FlashList fills its first screen two rows at a time, with a layout pass for each.
+export const FIRST_DRAW_PROPS = { initialDrawBatchSize: 16 };
+
 const Gap = () => <View className="h-3" />;
 
 function getItemId(item) {
@@ -32,6 +35,7 @@ export const List = ({ items, header, footer, placeholder, hasGaps = true, ...pr
       ListFooterComponent={footer || null}
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       contentContainerStyle={padding}
+      overrideProps={FIRST_DRAW_PROPS}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_INSERTED_ROWS}
       {...props}

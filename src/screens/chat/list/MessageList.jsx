@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { FIRST_DRAW_PROPS } from '../../../components/List';
 import { ListCell } from '../../../components/ListCell';
 import { Placeholder } from '../../../components/Placeholder';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -119,6 +120,7 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
         onStartReachedThreshold={1}
         onEndReached={newer.hasMore ? newer.load : undefined}
         CellRendererComponent={ListCell}
+        overrideProps={FIRST_DRAW_PROPS}
         onScroll={anchor.handleScroll}
         onContentSizeChange={anchor.handleContentSizeChange}
         onViewableItemsChanged={handleViewableItems}
