@@ -49,5 +49,5 @@ export function createMediaStore({ backend, files }) {
     return downloadsByKey.get(key);
   }
 
-  return { put: putMedia, getUrl, remove: removeMedia, download: downloadMedia };
+  return { put: putMedia, getUrl, remove: removeMedia, downloadMedia };
 }

@@ -7,7 +7,7 @@ export function parseStoredValue(text) {
   }
 }
 
-export async function listKeys(storage, prefix) {
+async function listKeys(storage, prefix) {
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 

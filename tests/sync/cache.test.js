@@ -27,7 +27,7 @@ const findStoredKey = text =>
 
 test('starts offline still signed in, with projects and tasks readable', async () => {
   client.phone.setOnline(false);
-  await client.restart();
+  await client.restartApp();
   expect(client.getPhase()).toBe('ready');
   expect(client.listDocuments('projects')).toHaveLength(1);
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(1);
@@ -35,10 +35,10 @@ test('starts offline still signed in, with projects and tasks readable', async (
 
 test('an unsent edit keeps the identity of the lists that only earlier edits changed', async () => {
   client.phone.setOnline(false);
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   const notes = client.listDocuments('notes', 'alpha');
 
-  await client.submit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
+  await client.submitEdit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
 
   expect(client.listDocuments('notes', 'alpha')).toBe(notes);
 });
@@ -49,7 +49,7 @@ test('loads year-old tasks of a project that the member gains', async () => {
   await server.writeDocument('tasks', { projectId: 'beta', title: 'Old task' });
   vi.setSystemTime(Date.now() + 365 * DAY_MS);
   await server.writeDocument('tasks', { id: 'task', projectId: 'alpha', title: 'Conform reel 3' });
-  await client.restart();
+  await client.restartApp();
   await server.writeDocument('members', { id: coordinator.uid, projectIds: ['alpha', 'beta'] });
   await flushPromises();
   expect(client.listDocuments('tasks', 'beta')).toMatchObject([{ title: 'Old task' }]);
@@ -61,12 +61,12 @@ test('stores a write that commits after a later-stamped one was read', async () 
     id: 'late',
     updatedAt: Date.now() - 60000,
   };
-  await client.restart();
-  await client.restart();
+  await client.restartApp();
+  await client.restartApp();
   await settleTimers();
   client.phone.setOnline(false);
   server.storeDocuments([{ collection: 'tasks', document: lateTask }]);
-  await client.restart();
+  await client.restartApp();
   client.phone.setOnline(true);
   await flushPromises();
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(2);
@@ -82,11 +82,11 @@ test.each(['/cache/tasks/alpha/', '/cache/index'])(
   'reads the documents again when %s is corrupt',
   async keyPart => {
     vi.setSystemTime(Date.now() + DAY_MS);
-    await client.restart();
-    await client.restart();
+    await client.restartApp();
+    await client.restartApp();
     await settleTimers();
     client.phone.storage.values.set(findStoredKey(keyPart), '[{"id":');
-    await client.restart();
+    await client.restartApp();
     expect(client.listDocuments('tasks', 'alpha')).toMatchObject([{ title: 'Conform reel 2' }]);
   },
 );
@@ -100,7 +100,7 @@ test('splits a large project into values that Android can read', async () => {
   server.storeDocuments(tasks.map(document => ({ collection: 'tasks', document })));
   await settleTimers();
   client.phone.setOnline(false);
-  await client.restart();
+  await client.restartApp();
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(3001);
   expect(
     Math.max(...[...client.phone.storage.values.values()].map(value => Buffer.byteLength(value))),
@@ -112,13 +112,13 @@ test('corrects a phone clock that is a day ahead', async () => {
   const expectedDate = selectToday(client.getState());
   vi.setSystemTime(serverTime + DAY_MS);
   client.phone.network.serverClockOffset = -DAY_MS;
-  await client.restart();
+  await client.restartApp();
   expect(selectToday(client.getState())).toBe(expectedDate);
 });
 
 test('removes all of the user’s data at sign-out', async () => {
   client.phone.setOnline(false);
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   await client.dispatch(signOut());
   await settleTimers();
   expect([...client.phone.storage.values.keys()]).toEqual(['v1/clock']);
@@ -127,7 +127,7 @@ test('removes all of the user’s data at sign-out', async () => {
 describe('after the session is revoked with an edit queued', () => {
   beforeEach(async () => {
     client.phone.setOnline(false);
-    await client.submit('setDepartmentPercent', buildPercent(40));
+    await client.submitEdit('setDepartmentPercent', buildPercent(40));
     server.deleteDocument('sessions', client.phone.identity.sessionId);
     client.phone.setOnline(true);
     await settleTimers();

@@ -124,7 +124,7 @@ async function checkSequence(seedRecords, steps) {
     for (const step of steps) {
       await simulation.runStep(step);
     }
-    await simulation.settle();
+    await simulation.settleClients();
     for (const client of clients) {
       expect(client.getEntries().filter(entry => entry.status === 'pending')).toEqual([]);
       expect(

@@ -33,10 +33,10 @@ export async function createTestClient(server, user, phoneOptions) {
     getEngine: () => dispatch(getSyncEngine()),
     getEntries: () => getState().outbox,
     listDocuments: (collection, projectId) => selectDocuments(getState(), collection, projectId),
-    submit: (name, payload) => dispatch(submitMutation(name, payload)),
+    submitEdit: (name, payload) => dispatch(submitMutation(name, payload)),
     stop: () => runtime.stop(),
     /** Ends the app at once, with unwritten cache changes lost, and launches it again. */
-    async restart() {
+    async restartApp() {
       await runtime.stop();
       await launchApp();
     },

@@ -44,7 +44,7 @@ test('a later launch does not wait for that read', async () => {
   client = await createTestClient(server, coordinator, { backendOverrides });
   await settleTimers();
   backendOverrides.queryDocuments = () => new Promise(() => {});
-  await client.restart();
+  await client.restartApp();
 
   await server.writeDocument('tasks', { projectId: 'alpha', title: 'Conform reel 2' });
   await settleTimers();
@@ -121,7 +121,7 @@ describe('the first load of more than 60 projects', () => {
     await client.getEngine().cache.storeRecords([{ collection: 'departmentProgress', document }]);
     await settleTimers();
     client.phone.setOnline(false);
-    await client.restart();
+    await client.restartApp();
 
     subscribeToProgress();
     await settleTimers();

@@ -32,15 +32,15 @@ async function reconnectPhone() {
 
 test('shows an offline edit at once', async () => {
   client.phone.setOnline(false);
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   expect(client.listDocuments('notes', 'alpha')).toMatchObject([{ body: 'Lock reel 4' }]);
 });
 
 test('creates one record when Save is tapped twice', async () => {
   const payload = buildProjectPayload({ name: 'Kaveri Road' });
   await Promise.all([
-    client.submit('createProject', payload),
-    client.submit('createProject', payload),
+    client.submitEdit('createProject', payload),
+    client.submitEdit('createProject', payload),
   ]);
   await settleTimers();
   expect(server.queryDocuments('projects', [['name', '==', 'Kaveri Road']])).toHaveLength(1);
@@ -49,7 +49,7 @@ test('creates one record when Save is tapped twice', async () => {
 
 test('applies a shared edit once when its acknowledgement is lost', async () => {
   client.phone.network.shouldLoseNextResponse = true;
-  await client.submit('setDepartmentPercent', buildPercent(40));
+  await client.submitEdit('setDepartmentPercent', buildPercent(40));
   await settleTimers();
   expect(listPercentActivity()).toHaveLength(1);
   expect(client.getEntries()).toEqual([]);
@@ -57,7 +57,7 @@ test('applies a shared edit once when its acknowledgement is lost', async () => 
 
 test('writes an owner document once when its acknowledgement is lost', async () => {
   client.phone.network.shouldLoseNextResponse = true;
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   await settleTimers();
   expect(server.queryDocuments('notes')).toMatchObject([{ revision: 1 }]);
   expect(client.getEntries()).toEqual([]);
@@ -67,11 +67,11 @@ test('writes an owner document once when its acknowledgement is lost', async () 
 test.each(Array.from({ length: 40 }, (_, index) => index * 3))(
   'sends an edit once when the app is killed after %i steps',
   async stepCount => {
-    await client.submit('setDepartmentPercent', buildPercent(40));
+    await client.submitEdit('setDepartmentPercent', buildPercent(40));
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
       await Promise.resolve();
     }
-    await client.restart();
+    await client.restartApp();
     await settleTimers();
     expect(listPercentActivity()).toHaveLength(1);
     expect(client.getEntries()).toEqual([]);
@@ -80,8 +80,8 @@ test.each(Array.from({ length: 40 }, (_, index) => index * 3))(
 
 test('syncs the entries behind a refused one, and keeps what was typed', async () => {
   client.phone.setOnline(false);
-  await client.submit('createNote', buildNote());
-  await client.submit('createProject', buildProjectPayload({ projectId: 'beta' }));
+  await client.submitEdit('createNote', buildNote());
+  await client.submitEdit('createProject', buildProjectPayload({ projectId: 'beta' }));
   await server.writeDocument('members', { id: client.user.uid, projectIds: [] });
   await reconnectPhone();
   expect(server.readDocument('projects', 'beta')).not.toBeNull();
@@ -90,8 +90,8 @@ test('syncs the entries behind a refused one, and keeps what was typed', async (
 
 test('lists an entry on which the server throws every time, and syncs the rest', async () => {
   client.phone.setOnline(false);
-  await client.submit('setDepartmentPercent', buildPercent(40));
-  await client.submit('createProject', buildProjectPayload({ projectId: 'beta' }));
+  await client.submitEdit('setDepartmentPercent', buildPercent(40));
+  await client.submitEdit('createProject', buildProjectPayload({ projectId: 'beta' }));
   vi.spyOn(getMutation('setDepartmentPercent'), 'getResult').mockRejectedValue(
     new TypeError('injected'),
   );
@@ -110,21 +110,21 @@ test.each([
   vi.spyOn(getMutation('setDepartmentPercent'), 'getResult')
     .mockResolvedValueOnce({ changes: [] })
     .mockRejectedValue(error);
-  await client.submit('setDepartmentPercent', buildPercent(40));
+  await client.submitEdit('setDepartmentPercent', buildPercent(40));
   await vi.advanceTimersByTimeAsync(3600000);
   expect(client.getEntries()).toMatchObject([{ status: 'pending', failureCount: 0 }]);
 });
 
 test('keeps an entry queued however long the network fails', async () => {
   client.phone.network.isOnline = false;
-  await client.submit('setDepartmentPercent', buildPercent(40));
+  await client.submitEdit('setDepartmentPercent', buildPercent(40));
   await vi.advanceTimersByTimeAsync(3600000);
   expect(client.getEntries()).toMatchObject([{ status: 'pending', failureCount: 0 }]);
 });
 
 test('refuses an edit that cannot be stored, and does not show it', async () => {
   client.phone.storage.isFull = true;
-  await expect(client.submit('createNote', buildNote())).rejects.toMatchObject({
+  await expect(client.submitEdit('createNote', buildNote())).rejects.toMatchObject({
     code: 'storage_full',
   });
   expect(client.listDocuments('notes', 'alpha')).toEqual([]);
@@ -133,8 +133,8 @@ test('refuses an edit that cannot be stored, and does not show it', async () => 
 test('keeps both changes when two people edit different fields', async () => {
   const adminClient = await createTestClient(server, await server.addMember({ role: 'admin' }));
   client.phone.setOnline(false);
-  await client.submit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
-  await adminClient.submit('updateProject', {
+  await client.submitEdit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
+  await adminClient.submitEdit('updateProject', {
     projectId: 'alpha',
     fields: { client: 'Red Earth' },
   });
@@ -149,8 +149,8 @@ test('keeps both changes when two people edit different fields', async () => {
 describe('when a project is refused and a note depends on it', () => {
   beforeEach(async () => {
     client.phone.setOnline(false);
-    await client.submit('createProject', buildProjectPayload({ projectId: 'beta' }));
-    await client.submit('createNote', buildNote({ projectId: 'beta', nodeId: 'beta' }));
+    await client.submitEdit('createProject', buildProjectPayload({ projectId: 'beta' }));
+    await client.submitEdit('createNote', buildNote({ projectId: 'beta', nodeId: 'beta' }));
     await server.writeDocument('members', { id: client.user.uid, role: 'member' });
     await reconnectPhone();
   });
@@ -176,10 +176,10 @@ describe('when a project is refused and a note depends on it', () => {
 test('retries a refused edit of a note that the cache no longer holds', async () => {
   const setProjectIds = projectIds =>
     server.writeDocument('members', { id: client.user.uid, projectIds }).then(settleTimers);
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   await flushPromises();
   client.phone.setOnline(false);
-  await client.submit('updateNote', { projectId: 'alpha', noteId: 'note', body: 'Lock reel 5' });
+  await client.submitEdit('updateNote', { projectId: 'alpha', noteId: 'note', body: 'Lock reel 5' });
   await setProjectIds([]);
   await reconnectPhone();
   await setProjectIds(['alpha']);
@@ -193,8 +193,8 @@ test('retries a refused edit of a note that the cache no longer holds', async ()
 test('leaves nothing to retry of a message that was deleted before it was sent', async () => {
   const key = { projectId: 'alpha', messageId: 'message' };
   client.phone.setOnline(false);
-  await client.submit('sendMessage', buildMessagePayload(key));
-  await client.submit('deleteMessage', key);
+  await client.submitEdit('sendMessage', buildMessagePayload(key));
+  await client.submitEdit('deleteMessage', key);
   await settleTimers();
 
   await reconnectPhone();

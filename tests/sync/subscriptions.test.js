@@ -40,7 +40,7 @@ afterEach(async () => {
 async function relaunchAfter(changeServer) {
   client.phone.setOnline(false);
   await changeServer();
-  await client.restart();
+  await client.restartApp();
   client.getEngine().subscriptions.subscribe(MARCH_REQUEST);
   client.phone.setOnline(true);
   await flushPromises();

@@ -46,14 +46,14 @@ test('explains itself on a phone without a passcode', async () => {
 
 test('stays unlocked after less than a minute in the background', async () => {
   const { services } = await renderWithAppLock();
-  services.appLock.authenticate.mockResolvedValue(false);
+  services.appLock.authenticateUser.mockResolvedValue(false);
   await leaveApp(50000);
   expect(screen.getByText('Signed-in devices')).toBeOnTheScreen();
 });
 
 test('locks after a minute in the background, and stays locked on an error', async () => {
   const { services } = await renderWithAppLock();
-  services.appLock.authenticate.mockRejectedValue(new Error('Keystore unavailable'));
+  services.appLock.authenticateUser.mockRejectedValue(new Error('Keystore unavailable'));
   await leaveApp(61000);
   expect(await screen.findByText('Sign in by email instead')).toBeOnTheScreen();
   expect(screen.queryByText('Signed-in devices')).toBeNull();
@@ -68,7 +68,7 @@ test('covers the content in the app switcher', async () => {
 test('opens a link from a cold start only after the unlock', async () => {
   const { phone } = await renderWithAppLock();
   screen.unmount();
-  const appLock = { authenticate: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true) };
+  const appLock = { authenticateUser: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true) };
   renderApp(server, user, { phone, path: 'security', services: { appLock } });
   await screen.findByText('Sign in by email instead');
   expect(screen.queryByText('Signed-in devices', { includeHiddenElements: true })).toBeNull();

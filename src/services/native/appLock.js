@@ -23,7 +23,7 @@ function getItemOptions() {
 export const appLock = {
   hasPasscode: () => Keychain.isPasscodeAuthAvailable(),
 
-  async enable() {
+  async enableLock() {
     if (isBiometryRequired() && !(await Keychain.getSupportedBiometryType())) {
       throw new Refusal(
         'no_biometrics',
@@ -40,7 +40,7 @@ export const appLock = {
   },
 
   /** Resolves with false if the item is missing, and rejects if the user cancels or fails. */
-  async authenticate() {
+  async authenticateUser() {
     const credentials = await Keychain.getGenericPassword(getItemOptions());
     return credentials?.password === UNLOCK_TOKEN;
   },

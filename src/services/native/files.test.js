@@ -117,13 +117,13 @@ test('an abort cancels the upload', async () => {
 
 test('concurrent downloads of a key share one request', async () => {
   mockDownload(200);
-  const [file] = await Promise.all([mediaStore.download(KEY), mediaStore.download(KEY)]);
+  const [file] = await Promise.all([mediaStore.downloadMedia(KEY), mediaStore.downloadMedia(KEY)]);
   expect(file.size).toBe(900);
   expect(ReactNativeBlobUtil.config).toHaveBeenCalledTimes(1);
 });
 
 test('does not keep an error response as the photo', async () => {
   mockDownload(404);
-  await expect(mediaStore.download(KEY)).rejects.toThrow('status 404');
+  await expect(mediaStore.downloadMedia(KEY)).rejects.toThrow('status 404');
   expect(sizesByPath.size).toBe(0);
 });

@@ -41,7 +41,7 @@ describe('keychainStorage', () => {
 
 describe('appLock', () => {
   test('protects its item with biometrics or the passcode', async () => {
-    await appLock.enable();
+    await appLock.enableLock();
     expectStoredItem(
       { accessControl: 'BiometryAnyOrDevicePasscode', storage: 'KeystoreAESGCM' },
       'unlocked',
@@ -53,12 +53,12 @@ describe('appLock', () => {
     [false, false],
   ])('authenticates the result %j as %j', async (result, expectedResult) => {
     keychain.getGenericPasswordForOptions.mockResolvedValue(result);
-    expect(await appLock.authenticate()).toBe(expectedResult);
+    expect(await appLock.authenticateUser()).toBe(expectedResult);
   });
 
   test('rejects when the user cancels the prompt', async () => {
     keychain.getGenericPasswordForOptions.mockRejectedValue(new Error('User canceled'));
-    await expect(appLock.authenticate()).rejects.toThrow('User canceled');
+    await expect(appLock.authenticateUser()).rejects.toThrow('User canceled');
   });
 });
 
@@ -70,12 +70,12 @@ describe('appLock on Android 10', () => {
 
   test('asks for biometrics alone', async () => {
     keychain.getSupportedBiometryType.mockResolvedValue('Fingerprint');
-    await appLock.enable();
+    await appLock.enableLock();
     expectStoredItem({ accessControl: 'BiometryAny' }, 'unlocked');
   });
 
   test('is refused without enrolled biometrics', async () => {
     keychain.getSupportedBiometryType.mockResolvedValue(null);
-    await expect(appLock.enable()).rejects.toMatchObject({ code: 'no_biometrics' });
+    await expect(appLock.enableLock()).rejects.toMatchObject({ code: 'no_biometrics' });
   });
 });

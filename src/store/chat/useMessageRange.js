@@ -86,12 +86,12 @@ export function useMessageRange(projectId) {
     older: {
       hasMore: start > 0,
       status: pageStatuses.older,
-      load: () => loadPageOnce('older', loadOlderPage),
+      loadPage: () => loadPageOnce('older', loadOlderPage),
     },
     newer: {
       hasMore: end < Infinity,
       status: pageStatuses.newer,
-      load: () => loadPageOnce('newer', loadNewerPage),
+      loadPage: () => loadPageOnce('newer', loadNewerPage),
     },
     includeMessage,
     includeLatest: useCallback(() => setRange(null), []),

@@ -13,7 +13,7 @@ export function selectIsAppLockEnabled(state) {
 
 /** Resolves with true only if the phone confirmed its owner. Every error counts as a failure. */
 export function authenticateOwner() {
-  return (dispatch, getState, { services }) => services.appLock.authenticate().catch(() => false);
+  return (dispatch, getState, { services }) => services.appLock.authenticateUser().catch(() => false);
 }
 
 export function setAppLockEnabled(isEnabled) {
@@ -25,7 +25,7 @@ export function setAppLockEnabled(isEnabled) {
           'App lock uses your phone’s screen lock. Set a passcode in Settings first.',
         );
       }
-      await appLock.enable();
+      await appLock.enableLock();
     }
     if (!(await dispatch(authenticateOwner()))) {
       throw new Refusal(

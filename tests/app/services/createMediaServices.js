@@ -14,7 +14,7 @@ export function createMediaServices() {
       put: jest.fn(async () => {}),
       getUrl: jest.fn(async key => `https://media.example/${key}`),
       remove: jest.fn(files.removeFile),
-      download: jest.fn(async key => {
+      downloadMedia: jest.fn(async key => {
         await files.storeFile(key, TEST_PHOTO);
         return files.getFile(key);
       }),

@@ -2,8 +2,8 @@ export function createProfileServices() {
   return {
     appLock: {
       hasPasscode: jest.fn(async () => true),
-      enable: jest.fn(),
-      authenticate: jest.fn(async () => true),
+      enableLock: jest.fn(),
+      authenticateUser: jest.fn(async () => true),
     },
   };
 }

@@ -90,7 +90,7 @@ test('storage keeps the latest 300 messages, which show offline after a restart'
   await loadAllPages();
   phone.setOnline(false);
 
-  await phone.restart();
+  await phone.restartApp();
   await phone.openChat();
 
   expect(listNumbers()).toEqual(buildNumberRange(402, 700));
@@ -100,7 +100,7 @@ test('paging continues without a gap from the stored messages', async () => {
   await receiveMessages(700);
   await phone.openChat();
   await loadAllPages();
-  await phone.restart();
+  await phone.restartApp();
   await phone.openChat();
 
   await loadAllPages();

@@ -20,7 +20,7 @@ async function reconnectPhone() {
 /** The server stores the message, and the connection ends before its response. */
 async function sendWithLostResponse() {
   const stopObserving = phone.server.observeChanges(() => phone.setOnline(false));
-  await phone.send();
+  await phone.sendMessage();
   stopObserving();
   await advanceSeconds(30);
 }
@@ -31,7 +31,7 @@ beforeEach(async () => {
 
 test('an offline message is sent if the connection returns within 30 s', async () => {
   phone.setOnline(false);
-  await phone.send();
+  await phone.sendMessage();
   await advanceSeconds(29);
   expect(phone.listStatuses()).toEqual(['sending']);
 
@@ -42,7 +42,7 @@ test('an offline message is sent if the connection returns within 30 s', async (
 
 test('a message that timed out stays failed after reconnecting, until Retry', async () => {
   phone.setOnline(false);
-  await phone.send();
+  await phone.sendMessage();
   await advanceSeconds(30);
   await reconnectPhone();
   expect(phone.listStatuses()).toEqual(['failed']);
@@ -60,10 +60,10 @@ test.each([
   'after a restart %i s later, a queued message is %s',
   async (downtimeSeconds, expectedStatus) => {
     phone.setOnline(false);
-    await phone.send();
+    await phone.sendMessage();
     phone.network.isOnline = true;
 
-    await phone.restart(downtimeSeconds);
+    await phone.restartApp(downtimeSeconds);
 
     expect(phone.listStatuses()).toEqual([expectedStatus]);
   },
@@ -76,7 +76,7 @@ test('an acknowledgement at 31 s and a Retry give one message, sent', async () =
     await new Promise(resolve => setTimeout(resolve, 31000));
     return writeOwnerDocument(...parameters);
   });
-  await phone.send();
+  await phone.sendMessage();
   await advanceSeconds(30);
   expect(phone.listStatuses()).toEqual(['failed']);
 
@@ -107,7 +107,7 @@ test('Discard deletes a failed message that the server has', async () => {
 
 test('Discard leaves nothing of a message that the server never had', async () => {
   phone.setOnline(false);
-  await phone.send({ photoKeys: ['still'] });
+  await phone.sendMessage({ photoKeys: ['still'] });
   await advanceSeconds(30);
 
   await phone.dispatch(discardMessage(phone.listMessages()[0].entry));
@@ -121,8 +121,8 @@ test('Discard leaves nothing of a message that the server never had', async () =
 
 test('a message waits for an earlier edit', async () => {
   phone.setOnline(false);
-  await phone.submit('createProject', buildProjectPayload({ projectId: 'film' }));
-  await phone.send({ projectId: 'film' });
+  await phone.submitEdit('createProject', buildProjectPayload({ projectId: 'film' }));
+  await phone.sendMessage({ projectId: 'film' });
   vi.spyOn(phone.getEngine().backend, 'callFunction').mockRejectedValue(new Error('Timed out'));
 
   await reconnectPhone();
@@ -134,7 +134,7 @@ test('receipts that are queued offline replace one another', async () => {
   phone.setOnline(false);
 
   for (const position of [100, 200, 300]) {
-    await phone.submit('markMessagesRead', { projectId: PROJECT_ID, position });
+    await phone.submitEdit('markMessagesRead', { projectId: PROJECT_ID, position });
   }
 
   expect(phone.getState().outbox).toMatchObject([{ payload: { position: 300 } }]);
@@ -142,9 +142,9 @@ test('receipts that are queued offline replace one another', async () => {
 
 test('a receipt without a response does not delay an edit', async () => {
   vi.spyOn(phone.getEngine().backend, 'writeOwnerDocument').mockReturnValue(new Promise(() => {}));
-  await phone.submit('markMessagesRead', { projectId: PROJECT_ID, position: 100 });
+  await phone.submitEdit('markMessagesRead', { projectId: PROJECT_ID, position: 100 });
 
-  await phone.submit('createProject', buildProjectPayload({ projectId: 'film' }));
+  await phone.submitEdit('createProject', buildProjectPayload({ projectId: 'film' }));
 
   expect(phone.server.readDocument('projects', 'film')).not.toBeNull();
 });
@@ -152,7 +152,7 @@ test('a receipt without a response does not delay an edit', async () => {
 test('a draft survives a restart', async () => {
   await phone.dispatch(updateDraft(PROJECT_ID, { text: 'Review at' }));
 
-  await phone.restart();
+  await phone.restartApp();
 
   expect(selectDraft(phone.getState(), PROJECT_ID).text).toBe('Review at');
 });

@@ -25,8 +25,8 @@ beforeEach(async () => {
 
 test('a slow upload that advances fails neither its message nor the next one', async () => {
   phone.mediaStore.put.mockImplementation(uploadSlowly);
-  await phone.send({ photoKeys: ['still'] });
-  await phone.send();
+  await phone.sendMessage({ photoKeys: ['still'] });
+  await phone.sendMessage();
 
   await advanceSeconds(70);
   expect(phone.listMessages()[0].entry.uploadPercent).toBe(60);
@@ -37,16 +37,16 @@ test('a slow upload that advances fails neither its message nor the next one', a
 
 test('an edit does not wait for an upload', async () => {
   phone.mediaStore.put.mockImplementation(waitForAbort);
-  await phone.send({ photoKeys: ['still'] });
+  await phone.sendMessage({ photoKeys: ['still'] });
 
-  await phone.submit('createProject', buildProjectPayload({ projectId: 'film' }));
+  await phone.submitEdit('createProject', buildProjectPayload({ projectId: 'film' }));
 
   expect(phone.server.readDocument('projects', 'film')).not.toBeNull();
 });
 
 test('a stalled upload fails its message, and Retry uploads only what is missing', async () => {
   phone.mediaStore.put.mockResolvedValueOnce().mockImplementationOnce(waitForAbort);
-  await phone.send({ photoKeys: ['warm', 'cool'] });
+  await phone.sendMessage({ photoKeys: ['warm', 'cool'] });
   await advanceSeconds(30);
   expect(phone.listStatuses()).toEqual(['failed']);
 
@@ -63,7 +63,7 @@ test('an upload that always breaks at the same point fails its message', async (
     throw new Error('The connection was reset');
   });
 
-  await phone.send({ photoKeys: ['still'] });
+  await phone.sendMessage({ photoKeys: ['still'] });
   await advanceSeconds(31);
 
   expect(phone.listStatuses()).toEqual(['failed']);
@@ -72,8 +72,8 @@ test('an upload that always breaks at the same point fails its message', async (
 test('a refused upload fails its message at once, and the next one is sent', async () => {
   phone.mediaStore.put.mockRejectedValue(new Refusal('invalid', 'This photo is too large.'));
 
-  await phone.send({ photoKeys: ['still'] });
-  await phone.send();
+  await phone.sendMessage({ photoKeys: ['still'] });
+  await phone.sendMessage();
 
   expect(phone.listStatuses()).toEqual(['sent', 'failed']);
 });
@@ -82,7 +82,7 @@ test('a support request with a screenshot has no timeout', async () => {
   phone.setOnline(false);
   const screenshotKey = 'studio/support/meera/screen';
   await phone.files.storeFile(screenshotKey, { uri: screenshotKey });
-  await phone.submit('createSupportTicket', {
+  await phone.submitEdit('createSupportTicket', {
     ticketId: 'ticket',
     subject: 'Export',
     body: 'It is blank.',
@@ -98,9 +98,9 @@ test('a support request with a screenshot has no timeout', async () => {
 });
 
 test('deleting a message removes its photos from the phone', async () => {
-  await phone.send({ messageId: 'm1', photoKeys: ['still'] });
+  await phone.sendMessage({ messageId: 'm1', photoKeys: ['still'] });
 
-  await phone.submit('deleteMessage', { projectId: PROJECT_ID, messageId: 'm1' });
+  await phone.submitEdit('deleteMessage', { projectId: PROJECT_ID, messageId: 'm1' });
 
   expect(await phone.files.listFiles()).toEqual([]);
 });

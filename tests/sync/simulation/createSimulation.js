@@ -61,7 +61,7 @@ export async function createSimulation(records, { idPrefix = 'id' } = {}) {
     const picker = createPicker(client.getState(), integers, () => `${idPrefix}${(idCount += 1)}`);
     const earlierIds = client.getEntries().map(entry => entry.id);
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
-      await ignoreRefusal(() => client.submit(name, edits[name](picker)));
+      await ignoreRefusal(() => client.submitEdit(name, edits[name](picker)));
       const entry = client.getEntries().find(({ id }) => !earlierIds.includes(id));
       if (entry) {
         acceptedEdits.push({ client, entry, mutationIds: new Set([entry.mutationId]) });
@@ -97,7 +97,7 @@ export async function createSimulation(records, { idPrefix = 'id' } = {}) {
     fillStorage: client => Object.assign(client.phone.storage, { isFull: true }),
     freeStorage,
     failTransaction: () => server.failNextTransaction(),
-    restart: client => client.restart().then(() => openScreens(client)),
+    restart: client => client.restartApp().then(() => openScreens(client)),
     changeAccess: ({ user }, { access }) =>
       user.uid !== 'admin' && server.writeDocument('members', { id: user.uid, ...access }),
     wait: (client, { durationMs }) => vi.advanceTimersByTimeAsync(durationMs),
@@ -130,7 +130,7 @@ export async function createSimulation(records, { idPrefix = 'id' } = {}) {
     acceptedEdits,
     submitEdit,
     runStep,
-    settle: settleClients,
+    settleClients,
     stop: () => Promise.all(clients.map(client => client.stop())),
   };
 }

@@ -29,7 +29,7 @@ beforeEach(async () => {
   values.clear();
   Object.entries(fixture.storedValues).forEach(([key, text]) => values.set(key, text));
   client.phone.setOnline(false);
-  await client.restart();
+  await client.restartApp();
 });
 
 afterEach(async () => {

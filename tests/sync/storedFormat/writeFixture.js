@@ -22,7 +22,7 @@ async function addRefusedEntry({ server }, client) {
   const setStatus = status =>
     server.writeDocument('projects', { id: 'alpha', projectId: 'alpha', status });
   client.phone.setOnline(false);
-  await client.submit('createNote', buildNote());
+  await client.submitEdit('createNote', buildNote());
   await setStatus('archived');
   client.phone.setOnline(true);
   await settleTimers();
@@ -31,7 +31,7 @@ async function addRefusedEntry({ server }, client) {
 }
 
 async function addFailedEntry(client) {
-  await client.submit('sendMessage', buildMessagePayload({ projectId: 'alpha' }));
+  await client.submitEdit('sendMessage', buildMessagePayload({ projectId: 'alpha' }));
   await vi.advanceTimersByTimeAsync(MESSAGE_TIMEOUT_MS);
 }
 
@@ -52,7 +52,7 @@ test(`writes the fixture of format version ${FORMAT_VERSION}`, async () => {
   const simulation = await createSimulation(await createSeedRecords());
   const [client] = simulation.clients;
   const task = buildTaskPayload({ projectId: 'alpha', assigneeUid: client.user.uid });
-  await simulation.clients[1].submit('createTask', task);
+  await simulation.clients[1].submitEdit('createTask', task);
   await addRefusedEntry(simulation, client);
   client.phone.setOnline(false);
   await client.dispatch(storeLocalValue(APP_LOCK_KEY, client.phone.identity.sessionId));

@@ -116,9 +116,9 @@ export const MessageList = ({ ref, projectId, messageId, isFocused, onLongPress 
         ListFooterComponent={
           newer.hasMore ? <PageLoader page={newer} noun="later messages" /> : null
         }
-        onStartReached={older.hasMore ? older.load : undefined}
+        onStartReached={older.hasMore ? older.loadPage : undefined}
         onStartReachedThreshold={1}
-        onEndReached={newer.hasMore ? newer.load : undefined}
+        onEndReached={newer.hasMore ? newer.loadPage : undefined}
         CellRendererComponent={ListCell}
         overrideProps={FIRST_DRAW_PROPS}
         onScroll={anchor.handleScroll}

@@ -2,7 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useColors } from '../../../theme/useColors';
 
-/** Ends a list that has more messages. `page` is `{ status, load }`; `noun` names those messages. */
+/** Ends a list that has more messages. `page` is `{ status, loadPage }`; `noun` names those messages. */
 export const PageLoader = ({ page, noun }) => {
   const colors = useColors();
   const label = page.status === 'failed' ? `Couldn’t load ${noun}. Retry` : `Load ${noun}`;
@@ -11,7 +11,7 @@ export const PageLoader = ({ page, noun }) => {
       {page.status === 'loading' ? (
         <ActivityIndicator color={colors.muted} aria-label={`Loading ${noun}`} />
       ) : (
-        <Button variant="link" label={label} onPress={page.load} />
+        <Button variant="link" label={label} onPress={page.loadPage} />
       )}
     </View>
   );

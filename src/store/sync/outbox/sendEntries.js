@@ -22,7 +22,7 @@ export function isEntryRefusal(error) {
   return error instanceof Refusal && !['signed_out', 'offline', 'unreachable'].includes(error.code);
 }
 
-export async function sendOwnerEntry(context, entry) {
+async function sendOwnerEntry(context, entry) {
   let document;
   try {
     document = await writeOwnerEntry(context, entry);

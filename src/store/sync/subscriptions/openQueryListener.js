@@ -6,7 +6,7 @@ import { getGroupKey, WHOLE_COLLECTION } from '../groups';
 import { keepListening } from './keepListening';
 
 // A server timestamp is the request's time, not the commit's, so a write can appear late.
-export const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
+const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 
 // Firestore's limit for the operand of an `in` filter.
 export const MAX_PROJECTS_PER_QUERY = 30;
