@@ -2,6 +2,7 @@ import { buildProjectPayload } from '../../dev/studio/builders.js';
 import { DAY_MS } from '../../functions/domain/dates.js';
 import { selectToday } from '../../src/store/clock/clockSlice.js';
 import { signOut } from '../../src/store/session/thunks.js';
+import { buildProjectRequest } from '../../src/store/sync/subscriptions/coreRequests.js';
 import { createTestClient, flushPromises, settleTimers } from './createTestClient.js';
 import { buildNote, buildPercent, createStudioWithProject } from './fixtures.js';
 
@@ -41,6 +42,19 @@ test('an unsent edit keeps the identity of the lists that only earlier edits cha
   await client.submitEdit('updateProject', { projectId: 'alpha', fields: { name: 'Kaveri Road' } });
 
   expect(client.listDocuments('notes', 'alpha')).toBe(notes);
+});
+
+test('a request fails if reading its stored documents does', async () => {
+  const request = buildProjectRequest('departmentProgress', 'alpha');
+  client.getEngine().subscriptions.subscribe(request);
+  await settleTimers();
+  await client.restartApp();
+  vi.spyOn(client.phone.storage, 'getMany').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  client.getEngine().subscriptions.subscribe(request);
+  await flushPromises();
+
+  expect(client.getEngine().subscriptions.getStatus(request)).toBe('failed');
 });
 
 test('loads year-old tasks of a project that the member gains', async () => {

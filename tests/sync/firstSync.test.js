@@ -2,7 +2,7 @@ import { buildProjectPayload } from '../../dev/studio/builders.js';
 import { selectRecentProjects } from '../../src/store/projects/selectors.js';
 import { buildProjectRequest } from '../../src/store/sync/subscriptions/coreRequests.js';
 import { createMemoryServer } from '../support/memory/createMemoryServer.js';
-import { createTestClient, settleTimers } from './createTestClient.js';
+import { createTestClient, flushPromises, settleTimers } from './createTestClient.js';
 
 let server;
 let coordinator;
@@ -39,6 +39,13 @@ test('the listeners start even if reading the recent projects fails', async () =
   expect(client.listDocuments('projects')).toHaveLength(2);
 });
 
+test('the listeners start even if that read never answers', async () => {
+  const backendOverrides = { queryDocuments: () => new Promise(() => {}) };
+  client = await createTestClient(server, coordinator, { backendOverrides });
+  await settleTimers();
+  expect(client.listDocuments('projects')).toHaveLength(2);
+});
+
 test('a later launch does not wait for that read', async () => {
   const backendOverrides = {};
   client = await createTestClient(server, coordinator, { backendOverrides });
@@ -47,7 +54,7 @@ test('a later launch does not wait for that read', async () => {
   await client.restartApp();
 
   await server.writeDocument('tasks', { projectId: 'alpha', title: 'Conform reel 2' });
-  await settleTimers();
+  await flushPromises();
 
   expect(client.listDocuments('tasks', 'alpha')).toHaveLength(1);
 });

@@ -179,7 +179,11 @@ test('retries a refused edit of a note that the cache no longer holds', async ()
   await client.submitEdit('createNote', buildNote());
   await flushPromises();
   client.phone.setOnline(false);
-  await client.submitEdit('updateNote', { projectId: 'alpha', noteId: 'note', body: 'Lock reel 5' });
+  await client.submitEdit('updateNote', {
+    projectId: 'alpha',
+    noteId: 'note',
+    body: 'Lock reel 5',
+  });
   await setProjectIds([]);
   await reconnectPhone();
   await setProjectIds(['alpha']);

@@ -13,7 +13,8 @@ export function selectIsAppLockEnabled(state) {
 
 /** Resolves with true only if the phone confirmed its owner. Every error counts as a failure. */
 export function authenticateOwner() {
-  return (dispatch, getState, { services }) => services.appLock.authenticateUser().catch(() => false);
+  return (dispatch, getState, { services }) =>
+    services.appLock.authenticateUser().catch(() => false);
 }
 
 export function setAppLockEnabled(isEnabled) {

@@ -1,4 +1,5 @@
 import { isAccessReduced } from '@postreel/functions/domain/permissions';
+import { withTimeout } from '../../utils/withTimeout';
 import { watchDeletedPhotos } from '../chat/watchDeletedPhotos';
 import { watchIncomingMessages } from '../chat/watchIncomingMessages';
 import { selectLatestServerTime } from '../clock/clockSlice';
@@ -22,6 +23,7 @@ import { prefetchRecentProjects } from './subscriptions/prefetchRecentProjects';
 import { selectIsOnline, syncStarted } from './syncSlice';
 
 const FIRST_SCREEN_COLLECTIONS = ['organizations', 'projects', 'recentProjects'];
+const PREFETCH_TIMEOUT_MS = 5000;
 
 /** The cache, subscriptions and outbox of one user in one organization, `scope` `{ uid, orgId }`. */
 export function createSyncEngine({ store, services, scope }) {
@@ -99,7 +101,7 @@ export function createSyncEngine({ store, services, scope }) {
   async function startListening() {
     if (!cache.hasCursors()) {
       // The listeners read the same documents, and report their own failure.
-      await prefetchRecentProjects(engine).catch(() => {});
+      await withTimeout(prefetchRecentProjects(engine), PREFETCH_TIMEOUT_MS).catch(() => {});
     }
     if (!isClosed) {
       subscriptions.open();

@@ -61,37 +61,40 @@ export function createSubscriptions(context) {
     return cache.isQueryLoaded(request.collection, getRequestFilters(request, projectIds));
   }
 
-  async function startListener(targets) {
+  function settleListener(listener, { hasFailed, documentCount = 0 }) {
+    if (!listener.isSettled || listener.hasFailed) {
+      listener.hasLargeResult = listener.isFirstLoad && documentCount > MAX_RETAINED_DOCUMENT_COUNT;
+      scheduleReconcile();
+    }
+    Object.assign(listener, { isSettled: true, hasFailed });
+    notifyObservers();
+  }
+
+  async function openListener(listener, targets) {
     const { request } = targets[0];
-    const { collection } = request;
     const projectIds = targets.map(target => target.projectId);
-    const keys = targets.map(target => target.key);
-    const listener = {
-      collection,
-      keys,
-      isSettled: false,
-      hasFailed: false,
-      isLarge: false,
-      stop: null,
-    };
-    listeners.add(listener);
     // Loading comes first, because it removes the cursor of a corrupt group.
     for (const chunk of splitIntoChunks(projectIds, MAX_PROJECTS_PER_QUERY)) {
-      await cache.loadQuery(collection, getRequestFilters(request, chunk));
+      await cache.loadQuery(request.collection, getRequestFilters(request, chunk));
     }
     notifyObservers();
     if (listeners.has(listener)) {
-      const isFirstLoad = request.mode === 'delta' && !keys.every(hasCursor);
-      const onSettled = ({ hasFailed, documentCount }) => {
-        if (!listener.isSettled || listener.hasFailed) {
-          listener.isLarge = isFirstLoad && documentCount > MAX_RETAINED_DOCUMENT_COUNT;
-          scheduleReconcile();
-        }
-        Object.assign(listener, { isSettled: true, hasFailed });
-        notifyObservers();
-      };
+      listener.isFirstLoad = request.mode === 'delta' && !listener.keys.every(hasCursor);
+      const onSettled = result => settleListener(listener, result);
       listener.stop = openQueryListener(context, { request, projectIds, onSettled });
     }
+  }
+
+  function startListener(targets) {
+    const listener = {
+      collection: targets[0].request.collection,
+      keys: targets.map(({ key }) => key),
+    };
+    listeners.add(listener);
+    openListener(listener, targets).catch(error => {
+      logError(`Starting a listener of ${listener.collection} failed`, error);
+      settleListener(listener, { hasFailed: true });
+    });
   }
 
   function reconcileListeners() {
@@ -107,9 +110,7 @@ export function createSubscriptions(context) {
       hasAllProjects: Boolean(member) && hasAllProjects(member),
     };
     listObsoleteListeners(plan).forEach(stopListener);
-    listNewListenerTargets(plan).forEach(targets =>
-      startListener(targets).catch(error => logError('Starting a listener failed', error)),
-    );
+    listNewListenerTargets(plan).forEach(startListener);
   }
 
   function scheduleReconcile() {
@@ -130,19 +131,22 @@ export function createSubscriptions(context) {
     };
   }
 
+  function hasFailedListener(targets) {
+    return [...listeners].some(
+      ({ hasFailed, keys }) => hasFailed && targets.some(target => keys.includes(target.key)),
+    );
+  }
+
   function computeStatus(request) {
     const targets = getTargets(request);
     if (!isRestored(request, targets)) {
-      return 'restoring';
+      return hasFailedListener(targets) ? 'failed' : 'restoring';
     }
-    const missingKeys = targets.map(target => target.key).filter(key => !hasCursor(key));
-    if (missingKeys.length === 0) {
+    const missingTargets = targets.filter(target => !hasCursor(target.key));
+    if (missingTargets.length === 0) {
       return 'ready';
     }
-    const hasFailed = [...listeners].some(
-      listener => listener.hasFailed && listener.keys.some(key => missingKeys.includes(key)),
-    );
-    return hasFailed ? 'failed' : 'loading';
+    return hasFailedListener(missingTargets) ? 'failed' : 'loading';
   }
 
   /** `restoring` from storage, `loading` for the first time, `failed`, or `ready`. */

@@ -83,7 +83,7 @@ export function openQueryListener(
     function handleError() {
       // A denial usually means that the user's access changed before the phone heard of it.
       store.dispatch(refreshIdentity());
-      onSettled({ hasFailed: true, documentCount: 0 });
+      onSettled({ hasFailed: true });
       onError();
     }
 

@@ -3,7 +3,7 @@ import { getCursorKey } from '../cache/cursors';
 import { WHOLE_COLLECTION } from '../groups';
 import { MAX_PROJECTS_PER_QUERY } from './openQueryListener';
 
-// A target is `{ request, projectId, key }`, and a listener `{ collection, keys, isSettled, isLarge }`.
+// A target is `{ request, projectId, key }`, and a listener `{ collection, keys, isSettled, hasLargeResult }`.
 // A first load is a query for targets that have no cursor.
 
 /**
@@ -16,8 +16,9 @@ export function listObsoleteListeners({ targets, listeners, hasCursor }) {
     targets.filter(target => !hasCursor(target.key)).map(target => target.request.collection),
   );
   return [...listeners].filter(
-    ({ collection, keys, isLarge }) =>
-      !keys.every(key => targetKeys.has(key)) || (isLarge && !loadingCollections.has(collection)),
+    ({ collection, keys, hasLargeResult }) =>
+      !keys.every(key => targetKeys.has(key)) ||
+      (hasLargeResult && !loadingCollections.has(collection)),
   );
 }
 
