@@ -12,3 +12,13 @@ test('refuses an account’s fourth new studio in a day', async () => {
     client.runCommand('createOrganization', { name: 'Fourth Post' }),
   ).rejects.toMatchObject({ code: 'rate_limited' });
 });
+
+test('a refused attempt does not count towards that limit', async () => {
+  const client = await signInClient(await createAccount());
+  const createStudio = () => client.runCommand('createOrganization', { name: 'Lantern Post' });
+  await createStudio();
+  await Promise.allSettled([createStudio(), createStudio(), createStudio()]);
+  await client.runCommand('leaveOrganization');
+
+  expect((await createStudio()).member.role).toBe('admin');
+});

@@ -56,9 +56,23 @@ export function planNewDelivery(context, row, { id, projectId }) {
   return buildOutcome(row, 'new', detail, [buildCreate('deliveries', delivery)]);
 }
 
-function getStatusFields(context, { status, version, dueDate }, delivery) {
-  const isNextVersion = status === 'pending' && delivery.status === 'rejected';
-  if (version && version < delivery.version + Number(isNextVersion)) {
+/** True if the row's version, or without one its sent date, is that of an earlier version. */
+function isOutdated({ status, version, sentDate }, delivery) {
+  if (version) {
+    const isNextVersion = status === 'pending' && delivery.status === 'rejected';
+    return version < delivery.version + Number(isNextVersion);
+  }
+  const previousEntry = delivery.history.findLast(entry => entry.version < delivery.version);
+  return (
+    Boolean(sentDate && previousEntry) &&
+    status !== 'pending' &&
+    sentDate < getDateAt(previousEntry.at, 0)
+  );
+}
+
+function getStatusFields(context, values, delivery) {
+  const { status, dueDate } = values;
+  if (isOutdated(values, delivery)) {
     throw new Refusal(
       'invalid',
       `This row is out of date: v${delivery.version} is ${delivery.status} in Postreel`,

@@ -1,4 +1,4 @@
-import { addDelivery } from '../../../tests/support/deliveries.js';
+import { addDelivery, TRANSITIONS } from '../../../tests/support/deliveries.js';
 import { createDeliveryTeam } from '../../../tests/support/memory/createDeliveryTeam.js';
 import { getDateAt } from '../../domain/dates.js';
 import { parseImport } from './parseImport.js';
@@ -60,6 +60,16 @@ test('a pending delivery becomes sent on the row’s date', async () => {
   await addDelivery(team.coordinator, 'series');
   const { delivery } = await importLine('IMF master,2024-02-15,,14/02/2024');
   expect([delivery.status, getSentDate(delivery)]).toEqual(['sent', '2024-02-14']);
+});
+
+test('a sent date from before the current version is out of date', async () => {
+  const key = await addDelivery(team.coordinator, 'series', { status: 'rejected' });
+  await team.coordinator.applyMutation('setDeliveryStatus', {
+    ...key,
+    transition: TRANSITIONS.pending,
+  });
+  const { outcome } = await importLine('IMF master,2024-02-15,,14/02/2024');
+  expect(outcome).toMatchObject({ type: 'faulty', detail: expect.stringContaining('out of date') });
 });
 
 test('a corrected sent date replaces the imported one', async () => {

@@ -6,7 +6,7 @@ import { consumeRateLimit } from '../consumeRateLimit.js';
 import { runOrganizationTransaction } from '../mutations/runOrganizationTransaction.js';
 import { writeChanges } from '../mutations/writeChanges.js';
 import { readIdentity, updateAccount } from '../signIn/sessions.js';
-import { insertOrganization } from './membership.js';
+import { assertCanJoin, insertOrganization } from './membership.js';
 
 const MAX_DAILY_ORGANIZATION_COUNT = 3;
 
@@ -28,6 +28,8 @@ export const createOrganization = {
   access: 'session',
   schema: z.strictObject({ name: organizationNameSchema }),
   async run({ payload, caller }) {
+    // A refused attempt must not count towards the limit.
+    assertCanJoin(caller.account);
     await consumeRateLimit({
       key: `organizations/${caller.uid}`,
       limit: MAX_DAILY_ORGANIZATION_COUNT,

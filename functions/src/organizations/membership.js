@@ -10,16 +10,20 @@ import { updateAccount } from '../signIn/sessions.js';
 
 const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
 
-/** Makes account `uid` an active member, and writes `otherChanges` with it. Allows no later read. */
-export async function addMember(source, transaction, { uid, access, otherChanges = [] }) {
-  const accountReference = getDocumentReference({}, 'accounts', uid);
-  const account = readSnapshot(await transaction.get(accountReference));
+export function assertCanJoin(account) {
   if (account.orgId) {
     throw new Refusal('already_a_member', 'You are already in a studio. Leave it to join another.');
   }
   if (!account.displayName) {
     throw new Refusal('name_required', 'Enter your name first.');
   }
+}
+
+/** Makes account `uid` an active member, and writes `otherChanges` with it. Allows no later read. */
+export async function addMember(source, transaction, { uid, access, otherChanges = [] }) {
+  const accountReference = getDocumentReference({}, 'accounts', uid);
+  const account = readSnapshot(await transaction.get(accountReference));
+  assertCanJoin(account);
   const photoKey = (await source.readDocument('members', uid))?.photoKey ?? null;
   const member = {
     id: uid,
