@@ -6,7 +6,7 @@ import { discardEntry } from '../../store/sync/thunks';
 /**
  * For a form that "Not saved" opened with `refusedEntryId`, which may be undefined. Returns the
  * `refusedEntry`, its `payload` to start from, and `discardRefusedEntry` to call once its
- * replacement is queued.
+ * replacement is queued. A replacement keeps the record's id, which later entries may name.
  */
 export function useRefusedEntry(refusedEntryId) {
   const dispatch = useDispatch();

@@ -23,7 +23,8 @@ export function useMediaFile(mediaKey) {
     async function loadFile(retryDelayMs) {
       try {
         const file =
-          (await files.getFile(mediaKey)) ?? (isOnline && (await mediaStore.downloadMedia(mediaKey)));
+          (await files.getFile(mediaKey)) ??
+          (isOnline && (await mediaStore.downloadMedia(mediaKey)));
         if (isCurrent) {
           setResult({ mediaKey, status: file ? 'ready' : 'offline', uri: file?.uri });
         }

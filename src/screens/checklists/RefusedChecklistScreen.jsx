@@ -4,17 +4,17 @@ import { RefusedTextForm } from '../projects/RefusedTextForm';
 import { useRefusedRecord } from '../projects/useRefusedRecord';
 
 export const RefusedChecklistScreen = ({ route }) => {
-  const refused = useRefusedRecord(route.params.refusedEntryId);
-  return refused.payload ? (
+  const refusedRecord = useRefusedRecord(route.params.refusedEntryId);
+  return refusedRecord.payload ? (
     <RefusedTextForm
-      refused={refused}
+      refusedRecord={refusedRecord}
       mutationName="createChecklistItems"
       title="Add checklist items"
       name="texts"
       label="Items"
       hint="One on each line."
       schema={checklistLinesSchema}
-      initialValue={refused.payload.texts.join('\n')}
+      initialValue={refusedRecord.payload.texts.join('\n')}
     />
   ) : (
     <UnavailableScreen />

@@ -8,7 +8,7 @@ import { CheckInSheet } from './CheckInSheet';
 import { CustodyRows } from './CustodyRows';
 
 const CheckedOutSection = ({ asset }) => {
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const [openSheet, setOpenSheet] = useState(null);
   const custodyKey = { projectId: asset.projectId, assetId: asset.id, custodyId: asset.custody.id };
   const closeSheet = () => setOpenSheet(null);
@@ -23,7 +23,7 @@ const CheckedOutSection = ({ asset }) => {
         <DateSheet
           title="Due back"
           value={asset.custody.dueBackDate}
-          onSelect={dueBackDate => applyEdit('setDueBackDate', { ...custodyKey, dueBackDate })}
+          onSelect={dueBackDate => applyMutation('setDueBackDate', { ...custodyKey, dueBackDate })}
           onClose={closeSheet}
         />
       )}

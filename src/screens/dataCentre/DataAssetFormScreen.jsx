@@ -33,7 +33,7 @@ export const DataAssetFormScreen = ({ navigation, route: { params = {} } }) => {
   const onlyProjectId = useOnlyProjectId();
   const { refusedEntry, payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
   const assetKey = refusedEntry?.name === 'updateDataAsset' ? payload : params;
-  const [assetId] = useState(() => assetKey.assetId ?? createId());
+  const [assetId] = useState(() => assetKey.assetId ?? payload?.assetId ?? createId());
   // Read once, so that the input stays if the drive is deleted while the form is open.
   const [asset] = useState(() => selectDataAsset(store.getState(), assetKey.projectId, assetId));
   // A label is checked against the stored register.

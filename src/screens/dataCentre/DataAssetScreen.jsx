@@ -20,7 +20,7 @@ import { CustodySection } from './CustodySection';
 export const DataAssetScreen = ({ navigation, route: { params } }) => {
   const { projectId, assetId } = params;
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const status = useDataAssetsStatus();
   const canCoordinate = useSelector(selectCanCoordinate);
   const asset = useSelector(state => selectDataAsset(state, projectId, assetId));
@@ -35,7 +35,7 @@ export const DataAssetScreen = ({ navigation, route: { params } }) => {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await applyEdit('deleteDataAsset', { projectId, assetId }))) {
+    if (isConfirmed && (await applyMutation('deleteDataAsset', { projectId, assetId }))) {
       navigation.goBack();
     }
   };

@@ -25,8 +25,8 @@ const EMPTY_VALUES = {
   link: '',
 };
 
-const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, refused }) => {
-  const { payload, discardRefusedEntry } = refused;
+const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, refusedRecord }) => {
+  const { payload, discardRefusedEntry } = refusedRecord;
   const dispatch = useDispatch();
   const store = useStore();
   const [deliveryId] = useState(() => payload?.deliveryId ?? createId());
@@ -52,8 +52,8 @@ const NewDeliveryForm = ({ navigation, params: { projectId = null, nodeId }, ref
   );
 };
 
-const EditDeliveryForm = ({ navigation, delivery, refused }) => {
-  const refusedFields = refused.payload?.fields;
+const EditDeliveryForm = ({ navigation, delivery, refusedRecord }) => {
+  const refusedFields = refusedRecord.payload?.fields;
   const dispatch = useDispatch();
   const key = { projectId: delivery.projectId, deliveryId: delivery.id };
   const form = useValidatedForm({
@@ -64,7 +64,7 @@ const EditDeliveryForm = ({ navigation, delivery, refused }) => {
       if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateDelivery', { ...key, fields }));
       }
-      await refused.discardRefusedEntry();
+      await refusedRecord.discardRefusedEntry();
       navigation.goBack();
     },
   });
@@ -76,14 +76,16 @@ const EditDeliveryForm = ({ navigation, delivery, refused }) => {
 };
 
 export const DeliveryFormScreen = ({ route: { params = {} }, navigation }) => {
-  const refused = useRefusedRecord(params.refusedEntryId);
-  const key = refused.payload?.fields ? refused.payload : params;
+  const refusedRecord = useRefusedRecord(params.refusedEntryId);
+  const key = refusedRecord.payload?.fields ? refusedRecord.payload : params;
   const { delivery, status } = useDelivery(key);
   if (!key.deliveryId) {
-    return <NewDeliveryForm navigation={navigation} params={params} refused={refused} />;
+    return (
+      <NewDeliveryForm navigation={navigation} params={params} refusedRecord={refusedRecord} />
+    );
   }
   return delivery ? (
-    <EditDeliveryForm navigation={navigation} delivery={delivery} refused={refused} />
+    <EditDeliveryForm navigation={navigation} delivery={delivery} refusedRecord={refusedRecord} />
   ) : (
     <UnavailableScreen status={status} />
   );

@@ -40,25 +40,26 @@ const NotesPreview = () => {
   );
 };
 
-/** Keeps the notes that someone else recorded while the `refusedPayload` was waiting to sync. */
+/** A refused first rejection keeps the notes that someone else recorded while it waited to sync. */
 function getInitialValues(reason, notes, refusedPayload) {
-  const refusedRejection = refusedPayload?.transition ?? refusedPayload;
-  const lines = [...notes, ...(refusedRejection?.qcNotes ?? [])].map(formatQcNote);
-  return {
-    reason: refusedRejection?.reason ?? reason,
-    qcNotes: (refusedRejection ? [...new Set(lines)] : lines).join('\n'),
-  };
+  const transition = refusedPayload?.transition;
+  if (transition) {
+    const lines = [...notes, ...transition.qcNotes].map(formatQcNote);
+    return { reason: transition.reason, qcNotes: [...new Set(lines)].join('\n') };
+  }
+  const rejection = refusedPayload ?? { reason, qcNotes: notes };
+  return { reason: rejection.reason, qcNotes: rejection.qcNotes.map(formatQcNote).join('\n') };
 }
 
-const RejectionForm = ({ delivery, navigation, refused }) => {
+const RejectionForm = ({ delivery, navigation, refusedRecord }) => {
   const dispatch = useDispatch();
   const [isEditing] = useState(delivery.status === 'rejected');
-  const [version] = useState(delivery.version);
+  const [version] = useState(refusedRecord.payload?.version ?? delivery.version);
   const previousNotes = isEditing ? delivery.qcNotes : [];
   const key = { projectId: delivery.projectId, deliveryId: delivery.id, version };
   const form = useValidatedForm({
     schema: formSchema,
-    defaultValues: getInitialValues(delivery.rejectionReason, previousNotes, refused.payload),
+    defaultValues: getInitialValues(delivery.rejectionReason, previousNotes, refusedRecord.payload),
     onSubmit: async values => {
       const qcNotes = assignQcNoteIds(parseQcNotes(values.qcNotes), previousNotes, createId);
       const rejection = { reason: values.reason, qcNotes };
@@ -68,7 +69,7 @@ const RejectionForm = ({ delivery, navigation, refused }) => {
           ? submitMutation('updateRejection', { ...key, ...rejection })
           : submitMutation('setDeliveryStatus', { ...key, transition }),
       );
-      await refused.discardRefusedEntry();
+      await refusedRecord.discardRefusedEntry();
       navigation.goBack();
     },
   });
@@ -94,10 +95,10 @@ const RejectionForm = ({ delivery, navigation, refused }) => {
 };
 
 export const RejectionScreen = ({ route, navigation }) => {
-  const refused = useRefusedRecord(route.params.refusedEntryId);
-  const { delivery, status } = useDelivery(refused.payload ?? route.params);
+  const refusedRecord = useRefusedRecord(route.params.refusedEntryId);
+  const { delivery, status } = useDelivery(refusedRecord.payload ?? route.params);
   return delivery ? (
-    <RejectionForm delivery={delivery} navigation={navigation} refused={refused} />
+    <RejectionForm delivery={delivery} navigation={navigation} refusedRecord={refusedRecord} />
   ) : (
     <UnavailableScreen status={status} />
   );

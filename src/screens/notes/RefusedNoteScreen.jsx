@@ -4,16 +4,16 @@ import { RefusedTextForm } from '../projects/RefusedTextForm';
 import { useRefusedRecord } from '../projects/useRefusedRecord';
 
 export const RefusedNoteScreen = ({ route }) => {
-  const refused = useRefusedRecord(route.params.refusedEntryId);
-  return refused.payload ? (
+  const refusedRecord = useRefusedRecord(route.params.refusedEntryId);
+  return refusedRecord.payload ? (
     <RefusedTextForm
-      refused={refused}
+      refusedRecord={refusedRecord}
       mutationName="createNote"
       title="New note"
       name="body"
       label="Note"
       schema={noteBodySchema}
-      initialValue={refused.payload.body}
+      initialValue={refusedRecord.payload.body}
     />
   ) : (
     <UnavailableScreen />

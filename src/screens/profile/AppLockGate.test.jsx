@@ -68,7 +68,9 @@ test('covers the content in the app switcher', async () => {
 test('opens a link from a cold start only after the unlock', async () => {
   const { phone } = await renderWithAppLock();
   screen.unmount();
-  const appLock = { authenticateUser: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true) };
+  const appLock = {
+    authenticateUser: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true),
+  };
   renderApp(server, user, { phone, path: 'security', services: { appLock } });
   await screen.findByText('Sign in by email instead');
   expect(screen.queryByText('Signed-in devices', { includeHiddenElements: true })).toBeNull();

@@ -8,9 +8,9 @@ import { submitMutation } from '../../store/sync/thunks';
 import { hasOwnTitle } from '../departments/nodeLabels';
 import { NodeFields } from './NodeFields';
 
-/** `refused` is from `useRefusedRecord`. */
-export const EditNodeForm = ({ node, refused }) => {
-  const refusedFields = refused.payload?.fields;
+/** `refusedRecord` is from `useRefusedRecord`. */
+export const EditNodeForm = ({ node, refusedRecord }) => {
+  const refusedFields = refusedRecord.payload?.fields;
   const initialNode = { ...node, ...refusedFields };
   const { id: nodeId, projectId, type, number, dueDate } = initialNode;
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export const EditNodeForm = ({ node, refused }) => {
       if (Object.keys(fields).length > 0) {
         await dispatch(submitMutation('updateNode', { projectId, nodeId, fields }));
       }
-      await refused.discardRefusedEntry();
+      await refusedRecord.discardRefusedEntry();
       navigation.goBack();
     },
   });

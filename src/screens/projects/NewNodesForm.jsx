@@ -27,14 +27,14 @@ import { ProgressDestinationField } from './ProgressDestinationField';
 const MODE_OPTIONS = getLabelOptions({ episode: 'One episode', range: 'Several episodes' });
 const SUBMIT_LABELS = { branch: 'Add branch', episode: 'Add episode', range: 'Add episodes' };
 
-/** `refused` is from `useRefusedRecord`. */
-export const NewNodesForm = ({ project, initialParentId, type, refused }) => {
+/** `refusedRecord` is from `useRefusedRecord`. */
+export const NewNodesForm = ({ project, initialParentId, type, refusedRecord }) => {
   const projectId = project.id;
   const isEpisode = type === 'episode';
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const nodes = useSelector(state => selectSortedNodes(state, projectId));
-  const refusedInput = refused.payload && getNewNodesInput(refused.payload);
+  const refusedInput = refusedRecord.payload && getNewNodesInput(refusedRecord.payload);
   const [idPrefix] = useState(() => refusedInput?.idPrefix ?? createId());
   const form = useValidatedForm({
     schema: newNodesFormSchema,
@@ -72,7 +72,7 @@ export const NewNodesForm = ({ project, initialParentId, type, refused }) => {
       progressDestination: values.progressDestination,
     };
     await dispatch(submitMutation('createNodes', payload));
-    await refused.discardRefusedEntry();
+    await refusedRecord.discardRefusedEntry();
     navigation.goBack();
     showToast(`${formatCount(payload.nodes.length, type)} added`);
   }

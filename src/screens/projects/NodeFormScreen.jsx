@@ -7,16 +7,21 @@ import { NewNodesForm } from './NewNodesForm';
 import { useRefusedRecord } from './useRefusedRecord';
 
 export const NodeFormScreen = ({ route }) => {
-  const refused = useRefusedRecord(route.params.refusedEntryId);
-  const { projectId, parentId = null, nodeId, type } = refused.payload ?? route.params;
+  const refusedRecord = useRefusedRecord(route.params.refusedEntryId);
+  const { projectId, parentId = null, nodeId, type } = refusedRecord.payload ?? route.params;
   const project = useSelector(state => selectProject(state, projectId));
   const node = useSelector(state => selectNode(state, projectId, nodeId));
   if (!project || (nodeId && !node)) {
     return <UnavailableScreen />;
   }
   return node ? (
-    <EditNodeForm node={node} refused={refused} />
+    <EditNodeForm node={node} refusedRecord={refusedRecord} />
   ) : (
-    <NewNodesForm project={project} initialParentId={parentId} type={type} refused={refused} />
+    <NewNodesForm
+      project={project}
+      initialParentId={parentId}
+      type={type}
+      refusedRecord={refusedRecord}
+    />
   );
 };

@@ -8,9 +8,9 @@ import { TextField } from '../../components/form/TextField';
 import { useValidatedForm } from '../../components/form/useValidatedForm';
 import { submitMutation } from '../../store/sync/thunks';
 
-/** Submits `refused`, from `useRefusedRecord`, again with another node or text in its field `name`. */
+/** Submits `refusedRecord`, from `useRefusedRecord`, again with another node or text in its field `name`. */
 export const RefusedTextForm = ({
-  refused: { payload, discardRefusedEntry },
+  refusedRecord: { payload, discardRefusedEntry },
   mutationName,
   title,
   name,

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildNewNodes } from '@postreel/functions/domain/projects/nodeForm';
 import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
-import { addDelivery, buildMatrixPayload } from '../../../tests/support/deliveries';
+import { addDelivery, buildMatrixPayload, TRANSITIONS } from '../../../tests/support/deliveries';
 import { createMemoryPhone } from '../../../tests/support/memory/createMemoryPhone';
 import { ORG_ID } from '../../../tests/support/memory/createMemoryServer';
 import {
@@ -130,4 +130,17 @@ test('a second rejection adds its notes to the first one’s', async () => {
       'Lip sync is off',
     ]),
   );
+});
+
+test('a rejection of an earlier version does not apply to the current one', async () => {
+  const key = await addDelivery(fixture.coordinator, PROJECT_ID, { status: 'rejected' });
+  for (const transition of [TRANSITIONS.pending, TRANSITIONS.sent]) {
+    await fixture.coordinator.applyMutation('setDeliveryStatus', { ...key, transition });
+  }
+  const transition = TRANSITIONS.rejected;
+  await editRefusedEntry('setDeliveryStatus', { ...key, version: 1, transition });
+
+  await pressButton('Mark as rejected');
+
+  expect(await screen.findByText(/This was for v1/)).toBeOnTheScreen();
 });

@@ -15,14 +15,14 @@ const CANCEL_QUESTION = {
 
 export const CancelBookingButton = ({ booking, onConfirm }) => {
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const [isChoosingScope, setIsChoosingScope] = useState(false);
 
   const cancelBooking = async includesLaterRepeats => {
     const payload = { projectId: booking.projectId, bookingId: booking.id, includesLaterRepeats };
     // The screen closes first, or it would report its own booking as unavailable.
     onConfirm();
-    if (await applyEdit('cancelBooking', payload)) {
+    if (await applyMutation('cancelBooking', payload)) {
       showToast(includesLaterRepeats ? 'Bookings cancelled' : 'Booking cancelled');
     }
   };

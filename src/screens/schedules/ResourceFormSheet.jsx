@@ -11,8 +11,8 @@ import { submitMutation } from '../../store/sync/thunks';
 /** Edits `resource`, or adds a room without one. */
 export const ResourceFormSheet = ({ resource, refusedEntryId, onClose }) => {
   const dispatch = useDispatch();
-  const [resourceId] = useState(() => resource?.id ?? createId());
   const { payload, discardRefusedEntry } = useRefusedEntry(refusedEntryId);
+  const [resourceId] = useState(() => resource?.id ?? payload?.resourceId ?? createId());
   const { name = '', description = '' } = resource ?? payload ?? {};
   const form = useValidatedForm({
     schema: resourceFieldsSchema,

@@ -24,7 +24,7 @@ import { ResourceFormSheet } from './ResourceFormSheet';
 /** With the `isCreating` or `refusedEntryId` param it opens on the form for a new room. */
 export const ResourcesScreen = ({ route: { params = {} } }) => {
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const today = useSelector(selectToday);
   const resources = useSelector(selectResources);
   const canCoordinate = useSelector(selectCanCoordinate);
@@ -53,7 +53,7 @@ export const ResourcesScreen = ({ route: { params = {} } }) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await applyEdit('deleteResource', { resourceId: resource.id });
+      await applyMutation('deleteResource', { resourceId: resource.id });
     }
   };
 

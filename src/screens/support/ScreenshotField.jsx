@@ -11,7 +11,7 @@ import { ScreenshotThumbnail } from './ScreenshotThumbnail';
 
 export const ScreenshotField = ({ name }) => {
   const { files } = useServices();
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState, formState } = useController({ name });
   const keyPrefix = getMediaKeyPrefix(useSelector(selectMember), 'support');
   const { pickPhotos, sheet } = usePhotoPicker({ keyPrefix });
 
@@ -21,7 +21,10 @@ export const ScreenshotField = ({ name }) => {
   };
 
   const removeScreenshot = () => {
-    files.removeFile(field.value);
+    // The default value belongs to a refused request, which the user may still retry.
+    if (field.value !== formState.defaultValues[name]) {
+      files.removeFile(field.value);
+    }
     field.onChange(null);
   };
 

@@ -30,14 +30,14 @@ function isLongText(text) {
 export const TicketCard = ({ ticket }) => {
   const { id, subject, body, screenshotKey, status, createdAt } = ticket;
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const today = useSelector(selectToday);
   const [isCollapsed, setIsCollapsed] = useState(isLongText(body));
   const isOpen = status === 'open';
 
   const closeTicket = async () => {
     if (await confirm(CLOSE_QUESTION)) {
-      await applyEdit('closeSupportTicket', { ticketId: id });
+      await applyMutation('closeSupportTicket', { ticketId: id });
     }
   };
 

@@ -12,8 +12,8 @@ import { ScreenshotField } from './ScreenshotField';
 
 export const TicketFormScreen = ({ navigation, route: { params } }) => {
   const dispatch = useDispatch();
-  const [ticketId] = useState(createId);
   const { payload, discardRefusedEntry } = useRefusedEntry(params?.refusedEntryId);
+  const [ticketId] = useState(() => payload?.ticketId ?? createId());
   const { subject = '', body = '', screenshotKey = null } = payload ?? {};
   const form = useValidatedForm({
     schema: ticketFieldsSchema,

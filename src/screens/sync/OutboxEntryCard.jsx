@@ -15,6 +15,7 @@ import { discardMessage } from '../../store/chat/thunks';
 import { selectToday } from '../../store/clock/clockSlice';
 import { selectSummaryText } from '../../store/members/selectors';
 import { selectProject } from '../../store/projects/selectors';
+import { isRepeatedCreate } from '../../store/sync/outbox/previewMutation';
 import { discardEntry, retryEntry } from '../../store/sync/thunks';
 import { formatInstant } from '../../utils/formatInstant';
 
@@ -43,6 +44,8 @@ export const OutboxEntryCard = ({ entry }) => {
   const project = useSelector(state => selectProject(state, entry.payload.projectId));
   const summary = useSelector(state => selectSummaryText(state, entry.summary));
   const { title, fields, editRouteName } = getMutation(entry.name).describe(entry.payload, entry);
+  // A form would queue nothing for a record that exists, and then discard the entry.
+  const isCreated = useSelector(state => isRepeatedCreate(state, entry.changes));
   const isUnsaved = entry.status !== 'pending';
 
   const handleDiscard = async () => {
@@ -83,7 +86,7 @@ export const OutboxEntryCard = ({ entry }) => {
               label="Retry"
               onPress={() => dispatch(retryEntry(entry.id)).catch(showError)}
             />
-            {editRouteName && (
+            {editRouteName && !isCreated && (
               <Button
                 variant="link"
                 label="Edit"

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { isLiveDocument } from '@postreel/functions/domain/changes';
+import { buildCreate, isLiveDocument } from '@postreel/functions/domain/changes';
 import { buildDataAssetPayload } from '../../../dev/studio/addDataAsset';
 import { pressButton } from '../../../tests/app/actions';
 import { renderApp } from '../../../tests/app/renderApp';
@@ -34,19 +34,44 @@ beforeEach(async () => {
   });
 });
 
-/** Launches the coordinator's phone with one refused entry, taps Edit and submits the form. */
-async function saveRefusedEntry({ name, payload, submitLabel }) {
+/** Launches the coordinator's phone with one refused entry, and opens "Not saved". */
+async function showRefusedEntry({ name, payload, changes = [] }) {
   const { server, coordinator } = team;
   const phone = createMemoryPhone(server, coordinator);
   const key = getAreaPrefix({ uid: coordinator.uid, orgId: ORG_ID }, 'outbox') + REFUSED_ENTRY.id;
-  phone.storage.values.set(key, JSON.stringify({ ...REFUSED_ENTRY, name, payload, changes: [] }));
+  phone.storage.values.set(key, JSON.stringify({ ...REFUSED_ENTRY, name, payload, changes }));
   renderApp(server, coordinator, { path: 'data-centre', phone });
   await screen.findByText('HDD-014');
   await pressButton('View');
+  return { isStored: () => phone.storage.values.has(key) };
+}
+
+async function saveRefusedEntry({ submitLabel, ...entry }) {
+  const { isStored } = await showRefusedEntry(entry);
   await pressButton('Edit');
   await pressButton(submitLabel);
-  await waitFor(() => expect(phone.storage.values.has(key)).toBe(false));
+  await waitFor(() => expect(isStored()).toBe(false));
 }
+
+test('a refused log entry whose project is unavailable asks for another', async () => {
+  const payload = { projectId: 'lost', entryId: 'entry', text: 'Reel 4', date: '2026-03-01' };
+  await showRefusedEntry({ name: 'createLogEntry', payload });
+  await pressButton('Edit');
+
+  await pressButton('Save entry');
+
+  expect(await screen.findByText('Choose one')).toBeOnTheScreen();
+});
+
+test('a refused creation of a record that exists has no Edit', async () => {
+  await showRefusedEntry({
+    name: 'createDataAsset',
+    payload: buildDataAssetPayload({ id: 'film' }, ASSET_KEY),
+    changes: [buildCreate('dataAssets', { id: 'drive', projectId: 'film' })],
+  });
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
 
 test.each([
   {
@@ -54,21 +79,21 @@ test.each([
     payload: { projectId: 'film', entryId: 'entry', text: 'Reel 4 locked', date: '2026-03-01' },
     submitLabel: 'Save entry',
     collection: 'logEntries',
-    expectedFields: { projectId: 'film', text: 'Reel 4 locked', date: '2026-03-01' },
+    expectedFields: { id: 'entry', projectId: 'film', text: 'Reel 4 locked', date: '2026-03-01' },
   },
   {
     name: 'createResource',
     payload: { resourceId: 'room', name: 'Suite 2', description: 'Avid' },
     submitLabel: 'Save room',
     collection: 'resources',
-    expectedFields: { name: 'Suite 2', description: 'Avid' },
+    expectedFields: { id: 'room', name: 'Suite 2', description: 'Avid' },
   },
   {
     name: 'createSupportTicket',
     payload: { ticketId: 'ticket', subject: 'Export', body: 'It fails.', screenshotKey: null },
     submitLabel: 'Send request',
     collection: 'supportTickets',
-    expectedFields: { subject: 'Export', body: 'It fails.' },
+    expectedFields: { id: 'ticket', subject: 'Export', body: 'It fails.' },
   },
   {
     name: 'updateDataAsset',

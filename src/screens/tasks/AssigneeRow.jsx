@@ -9,7 +9,7 @@ import { useMutation } from '../../components/useMutation';
 import { selectMemberName } from '../../store/members/selectors';
 
 export const AssigneeRow = ({ task: { id: taskId, projectId, assigneeUid }, canReassign }) => {
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const name = useSelector(state => selectMemberName(state, assigneeUid));
   const teamOptions = useTeamOptions(projectId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -17,7 +17,7 @@ export const AssigneeRow = ({ task: { id: taskId, projectId, assigneeUid }, canR
 
   const reassignTask = uid =>
     uid !== assigneeUid &&
-    mutate('updateTask', { projectId, taskId, fields: { assigneeUid: uid } });
+    applyMutation('updateTask', { projectId, taskId, fields: { assigneeUid: uid } });
 
   return (
     <>

@@ -34,7 +34,7 @@ const DELETE_QUESTION = {
 
 export const TaskScreen = ({ navigation, route }) => {
   const { projectId, taskId } = route.params;
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const confirm = useConfirm();
   const status = useProjectTaskStatus(projectId);
   const today = useSelector(selectToday);
@@ -48,7 +48,10 @@ export const TaskScreen = ({ navigation, route }) => {
 
   const openForm = () => navigation.navigate('TaskForm', { projectId, taskId });
   const deleteTask = async () => {
-    if ((await confirm(DELETE_QUESTION)) && (await mutate('deleteTask', { projectId, taskId }))) {
+    if (
+      (await confirm(DELETE_QUESTION)) &&
+      (await applyMutation('deleteTask', { projectId, taskId }))
+    ) {
       navigation.goBack();
       showToast('Task deleted');
     }

@@ -4,9 +4,9 @@ import { useMutation } from '../../components/useMutation';
 
 /** Returns a function that sets the status of `task` and offers Undo. */
 export function useSetTaskStatus(task) {
-  const mutate = useMutation();
+  const applyMutation = useMutation();
   const submitStatus = status =>
-    mutate('setTaskStatus', { projectId: task.projectId, taskId: task.id, status });
+    applyMutation('setTaskStatus', { projectId: task.projectId, taskId: task.id, status });
 
   return async function setStatus(status) {
     if (status !== task.status && (await submitStatus(status))) {

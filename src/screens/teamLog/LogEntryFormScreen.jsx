@@ -17,6 +17,7 @@ import { selectDocument } from '../../store/sync/selectors';
 import { submitMutation } from '../../store/sync/thunks';
 
 const FORM_SCHEMA = logEntryFieldsSchema.extend({ projectId: idSchema });
+const WHOLE_STUDIO_OPTION = { value: NO_PROJECT, label: 'Whole studio' };
 
 /** Takes `{ projectId?, entryId? }` or `{ refusedEntryId }`. A saved entry keeps its project. */
 export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
@@ -25,19 +26,22 @@ export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
   const projectOptions = useProjectOptions();
   const { payload, discardRefusedEntry } = useRefusedEntry(params.refusedEntryId);
   const isNew = !params.entryId;
-  const [entryId] = useState(() => params.entryId ?? createId());
+  const [entryId] = useState(() => params.entryId ?? payload?.entryId ?? createId());
   const entry = useSelector(state =>
     selectDocument(state, 'logEntries', entryId, params.projectId),
   );
   const { projectId, text = '', date = today } = entry ?? payload ?? params;
   // The log can be filtered by an archived project, which takes no new entry.
   const isProjectOffered = projectOptions.some(option => option.value === projectId);
+  // Text that was written for one project must not default to the whole studio.
+  const needsProject = Boolean(payload) && projectId !== NO_PROJECT && !isProjectOffered;
+  const fallbackProjectId = needsProject ? null : NO_PROJECT;
   const form = useValidatedForm({
     schema: FORM_SCHEMA,
     defaultValues: {
       text,
       date,
-      projectId: isNew && !isProjectOffered ? NO_PROJECT : projectId,
+      projectId: isNew && !isProjectOffered ? fallbackProjectId : projectId,
     },
     onSubmit: async (values, fields) => {
       if (isNew) {
@@ -68,10 +72,10 @@ export const LogEntryFormScreen = ({ navigation, route: { params = {} } }) => {
         <SelectField
           name="projectId"
           label="Project"
-          placeholder="Whole studio"
-          options={projectOptions}
+          placeholder={needsProject ? undefined : 'Whole studio'}
+          options={needsProject ? [...projectOptions, WHOLE_STUDIO_OPTION] : projectOptions}
           emptyValue={NO_PROJECT}
-          isOptional
+          isOptional={!needsProject}
         />
       )}
       <DateField name="date" label="Date" />

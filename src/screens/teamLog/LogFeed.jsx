@@ -11,7 +11,7 @@ import { LogEntryRow } from './LogEntryRow';
 /** `emptyState` is the props of the placeholder for a feed with no entries. */
 export const LogFeed = ({ filter, emptyState }) => {
   const navigation = useNavigation();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const { rows, status, loadMore } = useLogFeed(filter);
   const [entryKey, setEntryKey] = useState(null);
 
@@ -35,7 +35,7 @@ export const LogFeed = ({ filter, emptyState }) => {
           title="Your entry"
           noun="entry"
           onEdit={() => navigation.navigate('LogEntryForm', entryKey)}
-          onDelete={() => applyEdit('deleteLogEntry', entryKey)}
+          onDelete={() => applyMutation('deleteLogEntry', entryKey)}
           onClose={() => setEntryKey(null)}
         />
       )}

@@ -23,7 +23,7 @@ const EntryForm = ({ entry, refusedValues, onSaved }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
   const today = useSelector(selectToday);
   const isOwn = useSelector(selectUid) === entry.uid;
   const ownerName = useSelector(state => selectHoursOwnerName(state, entry.uid));
@@ -56,7 +56,7 @@ const EntryForm = ({ entry, refusedValues, onSaved }) => {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await applyEdit('deleteHours', entryKey))) {
+    if (isConfirmed && (await applyMutation('deleteHours', entryKey))) {
       // The form then closes without asking about its unsaved input.
       form.isSavingRef.current = true;
       navigation.goBack();

@@ -20,7 +20,7 @@ export const NewHoursForm = ({ initialValues, canChoosePerson, onSaved }) => {
   const today = useSelector(selectToday);
   const ownUid = useSelector(selectUid);
   const defaultProjectId = useSelector(selectDefaultProjectId);
-  const [entryId] = useState(createId);
+  const [entryId] = useState(() => initialValues.entryId ?? createId());
   // The day's cap is checked against the user's stored entries.
   useOwnHoursStatus();
 

@@ -17,11 +17,11 @@ const DISCARD_QUESTION = {
 export function useTimerActions() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const applyEdit = useMutation();
+  const applyMutation = useMutation();
 
   /** Starts a new timer with the project and note of an earlier entry. */
   async function restartTimer({ projectId, note }) {
-    if (await applyEdit('startTimer', { projectId, note, entryId: createId() })) {
+    if (await applyMutation('startTimer', { projectId, note, entryId: createId() })) {
       showToast('Timer started');
     }
   }
@@ -39,7 +39,7 @@ export function useTimerActions() {
 
   async function discardTimer({ projectId, id: entryId }) {
     if (await confirm(DISCARD_QUESTION)) {
-      await applyEdit('deleteHours', { projectId, entryId });
+      await applyMutation('deleteHours', { projectId, entryId });
     }
   }
 
