@@ -15,10 +15,15 @@ export const ProjectTabBar = ({ projectId, state, navigation }) => {
   const isLargeText = useIsLargeText();
   const scrollRef = useRef(null);
   const [offsetsByIndex, setOffsetsByIndex] = useState({});
-  const selectedOffset = offsetsByIndex[state.index] ?? 0;
+  const selectedOffset = offsetsByIndex[state.index];
 
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN), animated: false });
+    if (selectedOffset !== undefined) {
+      scrollRef.current.scrollTo({
+        x: Math.max(0, selectedOffset - SCROLL_MARGIN),
+        animated: false,
+      });
+    }
   }, [selectedOffset]);
 
   const storeOffset = (index, { x }) => setOffsetsByIndex(offsets => ({ ...offsets, [index]: x }));
@@ -42,7 +47,9 @@ export const ProjectTabBar = ({ projectId, state, navigation }) => {
                 label={hasUnread ? `${name}, ${unreadCount} unread` : name}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
-                onLayout={event => storeOffset(index, event.nativeEvent.layout)}
+                onLayout={
+                  isLargeText ? event => storeOffset(index, event.nativeEvent.layout) : undefined
+                }
                 className={`min-w-11 grow items-center ${isLargeText ? 'px-2.5' : 'px-0.5'}`}
               >
                 <View

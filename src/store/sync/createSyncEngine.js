@@ -23,6 +23,8 @@ import { prefetchRecentProjects } from './subscriptions/prefetchRecentProjects';
 import { selectIsOnline, syncStarted } from './syncSlice';
 
 const FIRST_SCREEN_COLLECTIONS = ['organizations', 'projects', 'recentProjects'];
+const PROJECT_SCREEN_COLLECTIONS = ['departmentProgress', 'notes', 'checklistItems', 'messages'];
+const PRELOAD_DELAY_MS = 300;
 const PREFETCH_TIMEOUT_MS = 5000;
 
 /** The cache, subscriptions and outbox of one user in one organization, `scope` `{ uid, orgId }`. */
@@ -61,12 +63,28 @@ export function createSyncEngine({ store, services, scope }) {
     close: closeEngine,
   };
 
+  function loadRecentProjects(collection) {
+    const recentIds = selectRecentProjects(access.store.getState()).map(project => project.id);
+    return cache.loadQuery(collection, [['projectId', 'in', recentIds]]);
+  }
+
+  /** Lets a recent project draw in one pass. The delay leaves the first frames to Home. */
+  function schedulePreload() {
+    const timer = setTimeout(
+      () =>
+        Promise.all(PROJECT_SCREEN_COLLECTIONS.map(loadRecentProjects)).catch(error =>
+          logError('Preloading the recent projects failed', error),
+        ),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }
+
   async function loadFirstScreen() {
     await cache.open();
     await cache.applyAccess(selectServerMember(access.store.getState()));
     await Promise.all(FIRST_SCREEN_COLLECTIONS.map(collection => cache.loadQuery(collection)));
-    const recentIds = selectRecentProjects(access.store.getState()).map(project => project.id);
-    await cache.loadQuery('nodes', [['projectId', 'in', recentIds]]);
+    await loadRecentProjects('nodes');
   }
 
   function handleMemberChange(member, previousMember) {
@@ -129,6 +147,7 @@ export function createSyncEngine({ store, services, scope }) {
       watchFailedMessages(engine),
       watchIncomingMessages(engine),
       watchDeletedPhotos(engine),
+      schedulePreload(),
     ];
     startListening();
   }
