@@ -33,7 +33,7 @@
       /* A covered screen keeps its layout, as on a phone. At height 0, FlashList renders every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       input,
       textarea {

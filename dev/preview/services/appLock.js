@@ -2,6 +2,7 @@
 export const appLock = {
   hasPasscode: async () => true,
   enableLock: async () => {},
-  // eslint-disable-next-line no-alert -- The dialog is the stand-in.
-  authenticateUser: async () => window.confirm('Unlock Postreel? OK stands for the right passcode.'),
+  authenticateUser: async () =>
+    // eslint-disable-next-line no-alert -- The dialog is the stand-in.
+    window.confirm('Unlock Postreel? OK stands for the right passcode.'),
 };
