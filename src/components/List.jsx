@@ -8,6 +8,8 @@ const SHOW_INSERTED_ROWS = { disabled: true };
 
 // By default FlashList fills its first screen two rows at a time, with a layout pass for each.
 export const FIRST_DRAW_PROPS = { initialDrawBatchSize: 16 };
+// The default on both phones. It is stated, so that the benchmark draws as many rows as they do.
+const DRAW_DISTANCE = 250;
 
 const Gap = () => <View className="h-3" />;
 
@@ -36,6 +38,7 @@ export const List = ({ items, header, footer, placeholder, hasGaps = true, ...pr
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       contentContainerStyle={padding}
       overrideProps={FIRST_DRAW_PROPS}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_INSERTED_ROWS}
       {...props}
