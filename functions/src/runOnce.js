@@ -1,5 +1,6 @@
 import { firestore } from './firebase.js';
 import { hashKey } from './hashKey.js';
+import { runTransaction } from './runTransaction.js';
 
 // Longer than a trigger's timeout, so that a lease ends only after its holder has stopped.
 const LEASE_MS = 5 * 60 * 1000;
@@ -8,7 +9,7 @@ const RETENTION_MS = 8 * 24 * 60 * 60 * 1000;
 
 /** Returns false if the task has completed. Throws while another run holds the lease. */
 function acquireLease(reference, key) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const run = (await transaction.get(reference)).data();
     if (run?.isComplete) {
       return false;

@@ -84,6 +84,14 @@ describe(`${USER_COUNT} users who edit one episode at once`, () => {
   });
 });
 
+test('a transaction runs again if a read finds it closed', async () => {
+  const error = Object.assign(new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.'), {
+    code: 3,
+  });
+  const callback = vi.fn().mockRejectedValueOnce(error).mockResolvedValue('committed');
+  expect(await runOrganizationTransaction('studio', callback)).toBe('committed');
+});
+
 test('an edit is saved while a read-only transaction that queried its collection is open', async () => {
   const studio = await createStudio();
   const { name, payload } = buildTaskRequest(await addProject(studio), studio.admin);

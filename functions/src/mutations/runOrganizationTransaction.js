@@ -1,6 +1,7 @@
 import { readSnapshot } from '../../domain/timestamps.js';
 import { buildQuery, getDocumentReference, serializeDocument } from '../documents.js';
 import { firestore } from '../firebase.js';
+import { runTransaction } from '../runTransaction.js';
 
 function createSource(transaction, orgId) {
   const documentsByPath = new Map();
@@ -72,7 +73,7 @@ export function runReadOnlyTransaction(orgId, callback) {
 
 /** Calls `callback(source, transaction)` in a Firestore transaction on one organization. */
 export function runOrganizationTransaction(orgId, callback) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const source = createSource(transaction, orgId);
     const result = await callback(source, transaction);
     source.writeLocks();

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { canOpenNotification } from '../../domain/notifications/describeNotification.js';
 import { readDocument } from '../documents.js';
-import { firestore } from '../firebase.js';
 import { claimSessionPushes } from '../push/sessionPushes.js';
+import { runTransaction } from '../runTransaction.js';
 import { readIdentity, updateAccount } from '../signIn/sessions.js';
 
 export const registerPush = {
@@ -29,7 +29,7 @@ export const setMailDigest = {
   access: 'session',
   schema: z.strictObject({ isEnabled: z.boolean() }),
   async run({ payload, caller: { uid } }) {
-    await firestore.runTransaction(async transaction =>
+    await runTransaction(async transaction =>
       updateAccount(transaction, uid, { isMailDigestEnabled: payload.isEnabled }),
     );
     return readIdentity(uid);

@@ -3,6 +3,7 @@ import { sortBy } from '../../domain/arrays.js';
 import { readSnapshot } from '../../domain/timestamps.js';
 import { buildQuery, getDocumentReference } from '../documents.js';
 import { firestore } from '../firebase.js';
+import { runTransaction } from '../runTransaction.js';
 
 // After this time the mail digest has taken over, and the text may no longer be current.
 const PUSH_LIFETIME_MS = 5 * 60 * 1000;
@@ -22,7 +23,7 @@ export async function registerSession(uid, sessionId) {
 
 /** Queues `payload`, which has a unique `id`, for each registered session of `uid`. */
 export function queueSessionPushes(uid, payload) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const query = buildQuery({ uid }, 'sessions', [['isPushRegistered', '==', true]]);
     const purgeAt = new Date(Date.now() + PUSH_LIFETIME_MS);
     (await transaction.get(query)).forEach(({ id: sessionId, ref }) => {
@@ -35,7 +36,7 @@ export function queueSessionPushes(uid, payload) {
 
 /** Removes the session's pushes, and returns the payloads that have not expired, oldest first. */
 export function claimSessionPushes({ uid, sessionId }) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const sessionReference = getDocumentReference({ uid }, 'sessions', sessionId);
     // Reading the session orders this transaction with one that queues a push.
     await transaction.get(sessionReference);

@@ -4,6 +4,7 @@ import { readSnapshot } from '../../domain/timestamps.js';
 import { getDocumentReference, readDocument, serializeDocument } from '../documents.js';
 import { auth, firestore } from '../firebase.js';
 import { hashKey } from '../hashKey.js';
+import { runTransaction } from '../runTransaction.js';
 
 /** The document that makes an address unique, and names its account. */
 export function getEmailReference(email) {
@@ -12,7 +13,7 @@ export function getEmailReference(email) {
 
 /** Returns the account of `email`, and creates it at its first sign-in. */
 export function ensureAccount(email) {
-  return firestore.runTransaction(async transaction => {
+  return runTransaction(async transaction => {
     const uid = (await transaction.get(getEmailReference(email))).get('uid');
     if (uid) {
       return readSnapshot(await transaction.get(getDocumentReference({}, 'accounts', uid)));

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../domain/dates.js';
 import { Refusal } from '../../domain/Refusal.js';
 import { firestore } from '../firebase.js';
 import { hashKey } from '../hashKey.js';
+import { runTransaction } from '../runTransaction.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
@@ -32,7 +33,7 @@ export async function issueSignInCode(email) {
 export async function consumeSignInCode(email, code) {
   const reference = getCodeReference(email);
   // The refusal is returned from the transaction: a thrown one would roll back the attempt count.
-  const refusalMessage = await firestore.runTransaction(async transaction => {
+  const refusalMessage = await runTransaction(async transaction => {
     const stored = (await transaction.get(reference)).data();
     if (!stored || stored.purgeAt.toMillis() < Date.now()) {
       return 'This code has expired. Ask for a new one.';
