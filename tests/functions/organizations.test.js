@@ -13,7 +13,7 @@ test('refuses an account’s fourth new studio in a day', async () => {
   ).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
-test('a refused attempt does not count towards that limit', async () => {
+test('a refused attempt does not count towards the daily limit of new studios', async () => {
   const client = await signInClient(await createAccount());
   const createStudio = () => client.runCommand('createOrganization', { name: 'Lantern Post' });
   await createStudio();
